@@ -1,0 +1,3 @@
+export * from './formTexts';
+export * from './languages';
+export * from './translations';

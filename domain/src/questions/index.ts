@@ -1,0 +1,13 @@
+export * from './answer';
+export * from './condition';
+export * from './limits';
+export * from './question';
+export * from './questionOperations';
+export type { Category, QuestionBase } from './questionRules';
+export { OTHER_OPTION_ID, type ChoiceOption, type ChoiceQuestion } from './types/choice';
+export type { ConsentQuestion } from './types/consent';
+export type { DateQuestion } from './types/date';
+export type { NumberQuestion } from './types/number';
+export { listScaleValues, type ScaleQuestion } from './types/scale';
+export type { StatementQuestion } from './types/statement';
+export { MAX_TEXT_ANSWER_LENGTHS, type TextQuestion } from './types/text';

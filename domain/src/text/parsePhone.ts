@@ -1,0 +1,10 @@
+import { normalizeDigits } from './normalizeDigits';
+
+const SEPARATORS = /[\s().-]+/g;
+const PHONE_DIGITS = /^\+?\d{7,15}$/;
+
+/** Returns 7 to 15 digits with an optional leading `+`. Each run of separators becomes a space. */
+export function parsePhone(text: string): string | undefined {
+  const phone = normalizeDigits(text).replace(SEPARATORS, ' ').trim().replace(/^\+ /, '+');
+  return PHONE_DIGITS.test(phone.replaceAll(' ', '')) ? phone : undefined;
+}
