@@ -1,1 +1,3 @@
-export {};
+export * from './buildDraftInstruction';
+export * from './buildDraftJsonSchema';
+export * from './draftRequest';
