@@ -3,7 +3,6 @@ const NATIVE_ONLY_PACKAGES = [
   '@op-engineering/op-sqlite',
   '@react-native-clipboard/clipboard',
   '@react-native-documents/picker',
-  'react-native-camera-kit',
   'react-native-haptic-feedback',
   'react-native-html-to-pdf',
   'react-native-image-picker',
@@ -12,6 +11,7 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-quick-base64',
   'react-native-quick-crypto',
   'react-native-share',
+  'react-native-vision-camera',
   'react-native-zip-archive',
 ];
 
