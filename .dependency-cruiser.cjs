@@ -1,7 +1,6 @@
 const NATIVE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@op-engineering/op-sqlite',
-  '@react-native-clipboard/clipboard',
   '@react-native-documents/picker',
   'react-native-haptic-feedback',
   'react-native-html-to-pdf',
