@@ -1,0 +1,63 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import {
+  APP_DIRECTORY,
+  OUTPUT_DIRECTORY,
+  resolvePackageFile,
+  runReactNativeCli,
+} from './toolchain.mjs';
+
+const REPOSITORY_DIRECTORY = path.dirname(APP_DIRECTORY);
+const DEVELOPMENT_SOURCE_PATTERN = /^(app|domain)\/(dev\/|test\/|.*\.test\.tsx?$)/;
+const HERMESC_PATH_BY_HOST_PLATFORM = {
+  darwin: 'hermesc/osx-bin/hermesc',
+  linux: 'hermesc/linux64-bin/hermesc',
+  win32: 'hermesc/win64-bin/hermesc.exe',
+};
+
+function createBundle(platform, bundlePath) {
+  runReactNativeCli([
+    'bundle',
+    '--entry-file=index.ts',
+    `--platform=${platform}`,
+    '--dev=false',
+    // Xcode and Gradle also leave minification to hermesc.
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  ]);
+}
+
+function assertOnlyReleaseSources(bundlePath) {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const developmentSources = sources
+    .map((source) => path.relative(REPOSITORY_DIRECTORY, source).replaceAll(path.sep, '/'))
+    .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  if (developmentSources.length > 0) {
+    throw new Error(`Release bundle contains development code: sources=${developmentSources}`);
+  }
+}
+
+function compileBytecode(bundlePath, bytecodePath) {
+  const hermescPath = resolvePackageFile(
+    'hermes-compiler',
+    HERMESC_PATH_BY_HOST_PLATFORM[process.platform],
+  );
+  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], {
+    stdio: 'inherit',
+  });
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+
+// The platforms run in sequence so that only one Metro process holds the module graph in memory.
+for (const platform of ['ios', 'android']) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  createBundle(platform, bundlePath);
+  assertOnlyReleaseSources(bundlePath);
+  compileBytecode(bundlePath, bytecodePath);
+  const megabyteCount = statSync(bytecodePath).size / 1e6;
+  console.log(`Compiled dist/${platform}.hbc (${megabyteCount.toFixed(1)} MB)`);
+}
