@@ -1,0 +1,117 @@
+import { AGREEMENT, isCommonOption, isFieldName } from './englishVocabulary';
+import { readOptionList } from './extractInlineOptions';
+import { findTypeHint } from './findTypeHint';
+import { hasAnswerSpace, hasCueOrColon, hasQuestionCue, isSentence } from './lineCues';
+import { readPrintedScale } from './readScale';
+import { BLANK, getShare, hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
+
+const BLANKS_ONLY = /^[xX$£€[]? ?___[\s_/\]]*$|^[☐[\]\s]+$/;
+const REQUIRED_ONLY =
+  /^(?:\* ?)?\(?(?:required(?: to answer)?|this (?:field|question) is required)\)?\.?$|^\*:?(?: ___)?$/i;
+const NOTE = /^\(.*\)$|^(?:e\.g\.|example:|for example|hint:|note:)/i;
+const MAX_ATTACHED_LINE_COUNT = 400;
+
+/** Merges each blank, placeholder, row of options or help text into the question above it. */
+export function attachAnswerLines(lines: TextLine[]): TextLine[] {
+  const attachedLines: TextLine[] = [];
+  for (const [index, line] of lines.entries()) {
+    const previous = attachedLines.at(-1);
+    const hasRoom =
+      previous !== undefined && previous.sourceIndexes.length < MAX_ATTACHED_LINE_COUNT;
+    const mergedLine = hasRoom ? attachLine(previous, line, lines[index + 1]) : undefined;
+    if (mergedLine === undefined) {
+      attachedLines.push(line);
+    } else {
+      attachedLines[attachedLines.length - 1] = mergedLine;
+    }
+  }
+  return attachedLines;
+}
+
+function attachLine(question: TextLine, line: TextLine, next?: TextLine): TextLine | undefined {
+  if (line.marker?.style === '*' && REQUIRED_ONLY.test(line.text)) {
+    // `* Required` is the legend of a web form.
+    return question;
+  }
+  if (!isPlainLine(line)) {
+    return undefined;
+  }
+  if (REQUIRED_ONLY.test(line.text)) {
+    return mergeLines(question, [line], { text: `${question.text} *` });
+  }
+  if (BLANKS_ONLY.test(line.text) && question.text.endsWith(BLANK)) {
+    // A blank above a caption, as for a signature, is not a second line of the answer.
+    const isAboveCaption = next !== undefined && !hasCueOrColon(next) && isFieldName(next.text);
+    return mergeLines(question, [line], isAboveCaption ? {} : { typeHint: 'long_text' });
+  }
+  if (BLANKS_ONLY.test(line.text)) {
+    const blank = line.text.includes('/') ? line.text : BLANK;
+    return mergeLines(question, [line], { text: `${question.text} ${blank}` });
+  }
+  if (isScaleRow(question, line)) {
+    return mergeLines(question, [line], {
+      text: `${question.text}\t${line.text}`,
+      typeHint: 'rating',
+    });
+  }
+  const typeHint = findTypeHint(line.text);
+  const options = readOptionRow(question, line, typeHint !== undefined);
+  if (options.length > 0) {
+    return mergeLines(question, [line], {
+      options: [...question.options, ...options],
+      hasCheckboxes: line.hasCheckboxes,
+      typeHint: question.typeHint ?? typeHint,
+    });
+  }
+  if (typeHint !== undefined) {
+    // The wording of a placeholder is not kept, so its line is reported as unparsed.
+    return { ...question, typeHint };
+  }
+  return isHelp(question, line, next)
+    ? mergeLines(question, [line], { help: line.text })
+    : undefined;
+}
+
+/** `Poor 1 2 3 4 5 Great` is a scale row, and `Food 1 2 3 4 5` is a question. */
+function isScaleRow(question: TextLine, line: TextLine): boolean {
+  return question.typeHint !== 'rating' && readPrintedScale(line.text)?.label === '';
+}
+
+function readOptionRow(question: TextLine, line: TextLine, isInstruction: boolean): string[] {
+  if (line.options.length > 0) {
+    return line.text === '' || isInstruction ? line.options : [];
+  }
+  if (question.options.length > 0 || hasAnswerSpace(question) || hasCueOrColon(line)) {
+    return [];
+  }
+  const options = readOptionList(question.text, line.text);
+  const isAfterQuestion = hasCueOrColon(question) || question.marker?.kind === 'number';
+  const isPlausible = line.indent > question.indent || (isAfterQuestion && !isFieldName(line.text));
+  return isPlausible || getShare(options, isCommonOption) > 0.5 ? options : [];
+}
+
+function isHelp(question: TextLine, line: TextLine, next: TextLine | undefined): boolean {
+  if (
+    question.help !== undefined ||
+    question.headingStyle !== undefined ||
+    hasBoxMarker(question)
+  ) {
+    return false;
+  }
+  const isNumbered = question.marker?.kind === 'number' && next?.marker?.ordinal !== 1;
+  const isIndented = line.indent > question.indent;
+  if (!hasCueOrColon(question) && !isNumbered && !isIndented) {
+    return false;
+  }
+  if (NOTE.test(line.text)) {
+    return true;
+  }
+  if (!isSentence(line) || hasQuestionCue(line) || AGREEMENT.test(line.text)) {
+    return false;
+  }
+  if (next !== undefined && isPlainLine(next) && next.indent === line.indent) {
+    const isAnswered = hasAnswerSpace(question) || question.options.length > 0;
+    return !isAnswered && (findTypeHint(next.text) !== undefined || BLANKS_ONLY.test(next.text));
+  }
+  return isIndented || (question.marker !== undefined && next !== undefined);
+}

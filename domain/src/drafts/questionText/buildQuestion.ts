@@ -1,0 +1,84 @@
+import { compact, trim, trimEnd } from 'es-toolkit';
+import type { QuestionType } from '../../questions';
+import type { GeneratedQuestion } from '../generatedForm';
+import { isExclusiveOption, MULTIPLE_CHOICE_INSTRUCTION } from './englishVocabulary';
+import { findTypeHint } from './findTypeHint';
+import { inferQuestionType } from './inferQuestionType';
+import { hasRequiredMark, REQUIRED_MARK } from './lineCues';
+import { findScaleType, readDescribedScale, readPrintedScale } from './readScale';
+import { BLANK, CHECKBOX, DATE_BLANK, getShare, type TextLine } from './textLine';
+
+const BRACKETED_NOTE = /\s?[([][^()[\]]{1,50}[)\]]/g;
+const OPTIONAL_NOTE = /^\s?.optional.$/i;
+/** A blank before a unit or a note, as in `Weight: ___ kg`. */
+const BLANK_BEFORE_SUFFIX = /:?\s?___\s?\(?([^\s()_.]{1,12}|(?<=\()[^()_]{1,60})\)?$/;
+const EDGE_CHARACTERS = [...' \t:：_/☐○$£€–—-'];
+const YES_NO = /^y(?:es)?\|no?$/i;
+const SINGLE_ANSWER_LABEL =
+  /\b(?:preferred|favou?rite|main|primary|most|best|type|size|status|purpose|method|mode|gender|how (?:often|many|much|long|old))\b/i;
+
+/** Reads the label, type, options and required flag of a line that is a question. */
+export function buildQuestion(line: TextLine): GeneratedQuestion {
+  const notes = line.text.match(BRACKETED_NOTE) ?? [];
+  const [typeHint] = compact([...notes.map(findTypeHint), line.typeHint]);
+  const text = line.text
+    .replace(REQUIRED_MARK, '')
+    .replace(BRACKETED_NOTE, (note) =>
+      OPTIONAL_NOTE.test(note) || findTypeHint(note) ? '' : note,
+    );
+  const label = cleanLabel(text) || line.text;
+  const base = { label, required: hasRequiredMark(line), help: line.help };
+
+  const options = compact(line.options.map(cleanOption));
+  if (options.length > 0) {
+    return { ...base, ...inferChoiceType({ ...line, options, typeHint }), options };
+  }
+  const type = inferOpenType({ ...line, typeHint }, label);
+  const scale =
+    readPrintedScale(label) ?? (type === 'number' ? undefined : readDescribedScale(label));
+  return scale === undefined
+    ? { ...base, type }
+    : { ...base, ...scale, label: cleanLabel(scale.label) || label };
+}
+
+function cleanLabel(text: string): string {
+  const label = trim(text.replaceAll(DATE_BLANK, BLANK), EDGE_CHARACTERS);
+  return label.replace(BLANK_BEFORE_SUFFIX, ' ($1)');
+}
+
+function cleanOption(option: string): string {
+  return trimEnd(option.replace(/^[☐○]/, ''), [...' \t:：_,;']).trim();
+}
+
+function inferChoiceType(line: TextLine): Pick<GeneratedQuestion, 'type' | 'ratingMax'> {
+  const { text, options, typeHint } = line;
+  if (YES_NO.test(options.join('|'))) {
+    return { type: 'yes_no' };
+  }
+  const scaleType = findScaleType(options);
+  if (scaleType !== undefined && inferQuestionType(text) !== 'number') {
+    return scaleType;
+  }
+  if (typeHint === 'multi_choice' || MULTIPLE_CHOICE_INSTRUCTION.test(text)) {
+    return { type: 'multi_choice' };
+  }
+  // Paper forms print square boxes for single answers too.
+  const expectsOneAnswer =
+    typeHint === 'single_choice' ||
+    SINGLE_ANSWER_LABEL.test(text) ||
+    getShare(options, isExclusiveOption) >= 0.4;
+  return { type: line.hasCheckboxes && !expectsOneAnswer ? 'multi_choice' : 'single_choice' };
+}
+
+function inferOpenType({ text, marker, typeHint }: TextLine, label: string): QuestionType {
+  const labelType = inferQuestionType(label);
+  const isTickBox = marker?.kind === 'checkbox' || text.includes(CHECKBOX);
+  if (isTickBox && !text.includes(BLANK) && !['consent', 'signature'].includes(labelType)) {
+    return 'yes_no';
+  }
+  if (typeHint === 'date' || text.includes(DATE_BLANK)) {
+    return 'date';
+  }
+  const isGeneric = labelType === 'short_text' || labelType === 'yes_no';
+  return typeHint === 'long_text' && isGeneric ? 'long_text' : labelType;
+}

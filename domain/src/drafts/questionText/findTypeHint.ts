@@ -1,0 +1,29 @@
+import type { QuestionType } from '../../questions';
+
+const MAX_HINT_LENGTH = 60;
+
+const HINT_PATTERNS: [QuestionType, RegExp][] = [
+  ['long_text', /^(long[- ]answer( text)?|paragraph|long text|free text|open text)$/i],
+  [
+    'short_text',
+    /^(((enter|type) )?your answer( here)?|short[- ]answer( text)?|(short|single line) text|answer|click (or tap )?here to enter text)$/i,
+  ],
+  ['date', /^([dm]{2}[/.-][dm]{2}[/.-]y{2,4}|yyyy-mm-dd|click or tap to enter a date)$/i],
+  [
+    'multi_choice',
+    /^((please )?(select|choose|check|tick|mark|circle|pick) (all( that apply)?|any|one or more|up to \w+)|checkboxes)$/i,
+  ],
+  [
+    'single_choice',
+    /^((please )?((select|choose|check|tick|mark|circle|pick) (only )?(one|an)( (oval|option|answer|box|item|only))?|select|choose)|single choice|dropdown|options|choices)$/i,
+  ],
+];
+
+/** Returns the type that a placeholder or an instruction implies, if `text` is nothing else. */
+export function findTypeHint(text: string): QuestionType | undefined {
+  if (text.length > MAX_HINT_LENGTH) {
+    return undefined;
+  }
+  const hint = text.replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
+  return HINT_PATTERNS.find(([, pattern]) => pattern.test(hint))?.[0];
+}

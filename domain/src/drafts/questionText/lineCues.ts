@@ -1,0 +1,53 @@
+import { CHOICE_INSTRUCTION, isCommonOption } from './englishVocabulary';
+import { BLANK, type TextLine } from './textLine';
+
+/** A question mark, unless it is in parentheses at the end, as in `Friend (who?)`. */
+const QUESTION_MARK = /[?？؟](?!\))/;
+const TRAILING_COLON = /[:：]$/;
+const SENTENCE_END = /[.!。！।]["”’)]?$/;
+const MIN_SENTENCE_LENGTH = 16;
+
+export const REQUIRED_MARK =
+  /^[*＊]|\(\*\)|[*＊](?:\s?required\b)?(?![\p{L}\p{N}])|[([（【](?:required(?: field)?|mandatory|必須|必填)[)\]）】]|(?<=[-–—,?\t] ?)required(?=:?\s?(?:___)?$)/giu;
+
+export function hasQuestionMark({ text }: TextLine): boolean {
+  return QUESTION_MARK.test(text);
+}
+
+export function hasRequiredMark({ text }: Pick<TextLine, 'text'>): boolean {
+  return text.search(REQUIRED_MARK) !== -1;
+}
+
+export function hasTrailingColon({ text }: TextLine): boolean {
+  return TRAILING_COLON.test(text);
+}
+
+export function hasChoiceHint({ text, typeHint }: TextLine): boolean {
+  const isChoiceType = typeHint === 'single_choice' || typeHint === 'multi_choice';
+  return isChoiceType || CHOICE_INSTRUCTION.test(text);
+}
+
+/** Returns true if the form gives `line` a space for a written answer. */
+export function hasAnswerSpace(line: TextLine): boolean {
+  return line.text.includes(BLANK) || (line.typeHint !== undefined && !hasChoiceHint(line));
+}
+
+/** Returns true if punctuation or layout marks `line` as a question, in any language. */
+export function hasQuestionCue(line: TextLine): boolean {
+  return (
+    hasQuestionMark(line) ||
+    hasRequiredMark(line) ||
+    hasChoiceHint(line) ||
+    line.options.length > 0 ||
+    (hasAnswerSpace(line) && !isCommonOption(line.text))
+  );
+}
+
+/** A colon is a weaker cue than the others, because it also ends headings. */
+export function hasCueOrColon(line: TextLine): boolean {
+  return hasQuestionCue(line) || (hasTrailingColon(line) && !isCommonOption(line.text));
+}
+
+export function isSentence({ text }: TextLine): boolean {
+  return text.length >= MIN_SENTENCE_LENGTH && SENTENCE_END.test(text);
+}
