@@ -1,1 +1,4 @@
-export {};
+export * from './apiError';
+export * from './billing';
+export * from './draftResponse';
+export * from './signIn';

@@ -1,0 +1,7 @@
+import type { Mailer } from '../src/auth/Mailer';
+
+export const consoleMailer: Mailer = {
+  async sendSignInCode(email, code) {
+    console.log(`Sign-in code for ${email}: ${code}`);
+  },
+};

@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+interface ServerProcess {
+  url: string;
+  getOutput(): string;
+  /** Sends SIGTERM, and resolves to the exit code. */
+  stop(): Promise<number>;
+}
+
+/** Runs Node with `nodeArguments`. Rejects with the process's output if it exits before listening. */
+export function startServerProcess(
+  nodeArguments: string[],
+  options: { cwd?: string; env: NodeJS.ProcessEnv },
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments, options);
+  const exitCode = once(child, 'close').then(([code]) => code);
+  let output = '';
+
+  function stop(): Promise<number> {
+    child.kill('SIGTERM');
+    return exitCode;
+  }
+
+  return new Promise((resolve, reject) => {
+    child.stderr.on('data', (chunk) => (output += chunk));
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      const url = output.match(/listening at (http:[\d./:]+)/)?.[1];
+      if (url !== undefined) {
+        resolve({ url, getOutput: () => output, stop });
+      }
+    });
+    exitCode.then((code) => reject(new Error(`exitCode=${code}: ${output}`)), reject);
+  });
+}
+
+/** Runs the development entry point on a free port. */
+export function startDevelopmentServer(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  return startServerProcess(['--import=tsx', 'dev/main.ts'], {
+    cwd: fileURLToPath(new URL('..', import.meta.url)),
+    env: { PORT: '0', ...environment },
+  });
+}
