@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { LIMITS } from '../../questions';
 import { MAX_DRAFT_QUESTION_COUNT } from '../draftRequest';
 import { fitOptionalText } from '../fitText';
@@ -17,7 +18,8 @@ export function parseModelOutput(
   text: string,
   maxQuestionCount: number,
 ): GeneratedForm | undefined {
-  const values = extractJsonValues(removeReasoning(text).trim().slice(0, MAX_MODEL_OUTPUT_LENGTH));
+  const reply = removeReasoning(text).trim().slice(0, MAX_MODEL_OUTPUT_LENGTH);
+  const values = extractJsonValues(decodeJsonString(reply));
   const looseQuestions = values.filter((value) => isQuestionObject(readObject(value)));
   // Among drafts of equal size the last one wins, because a model corrects itself afterwards.
   const candidates = [looseQuestions, ...values].reverse().map((value) => readForm(value));
@@ -29,4 +31,10 @@ export function parseModelOutput(
     questions: limitQuestions(questions, questionLimit).map(repairQuestion),
   };
   return hasAnswerableQuestion(form) ? form : undefined;
+}
+
+/** Some models encode their JSON a second time, as one string. */
+function decodeJsonString(reply: string): string {
+  const [, value] = attempt((): unknown => JSON.parse(reply));
+  return typeof value === 'string' ? value : reply;
 }

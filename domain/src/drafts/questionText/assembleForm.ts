@@ -1,4 +1,4 @@
-import { pick, trimEnd } from 'es-toolkit';
+import { difference, pick, trimEnd } from 'es-toolkit';
 import { LIMITS } from '../../questions';
 import { fitOptionalText } from '../fitText';
 import type { GeneratedForm, GeneratedQuestion } from '../generatedForm';
@@ -18,36 +18,34 @@ interface AssembledForm {
 export function assembleForm(lines: ClassifiedLine[], fallbackTitle?: TextLine): AssembledForm {
   const titleLine = lines.find(({ role }) => role === 'title')?.line ?? fallbackTitle;
   const questions: GeneratedQuestion[] = [];
-  const usedLines = new Set([titleLine]);
-  const truncatedLines: TextLine[] = [];
+  const keptLines = new Set([titleLine].filter(fitsHeading));
   let sectionLine: TextLine | undefined;
 
   for (const { role, line } of lines) {
     if (role === 'section') {
       sectionLine = line;
-    } else if (
-      role !== 'title' &&
-      (role === 'unparsed' || questions.length === LIMITS.questionCount)
-    ) {
-      truncatedLines.push(line);
-    } else if (role !== 'title') {
+    }
+    if ((role === 'question' || role === 'statement') && questions.length < LIMITS.questionCount) {
       const sectionTitle = formatHeading(sectionLine);
       const question =
         role === 'question' ? buildQuestion(line) : buildStatement(line, sectionTitle);
       questions.push(repairPrintedQuestion({ ...question, sectionTitle }));
-      usedLines.add(line).add(sectionLine);
-      if (exceedsLimits(question)) {
-        truncatedLines.push(line);
-      }
+      keptLines.add(fitsLimits(question) ? line : undefined);
+      keptLines.add(fitsHeading(sectionLine) ? sectionLine : undefined);
     }
   }
 
-  const usedSourceIndexes = new Set([...usedLines].flatMap((line) => line?.sourceIndexes ?? []));
-  for (const sourceIndex of truncatedLines.flatMap((line) => line.sourceIndexes)) {
-    usedSourceIndexes.delete(sourceIndex);
-  }
+  // One pasted line can hold several items. It is used only if all of them are kept.
+  const lostLines = lines.map(({ line }) => line).filter((line) => !keptLines.has(line));
+  const usedSourceIndexes = new Set(
+    difference(listSourceIndexes([...keptLines]), listSourceIndexes(lostLines)),
+  );
   const title = fitOptionalText(formatHeading(titleLine), LIMITS.titleLength);
   return { form: { title, questions }, usedSourceIndexes };
+}
+
+function listSourceIndexes(lines: (TextLine | undefined)[]): number[] {
+  return lines.flatMap((line) => line?.sourceIndexes ?? []);
 }
 
 /** A yes/no question or a scale keeps its printed options, so each used line is in the result. */
@@ -59,18 +57,38 @@ function formatHeading(line: TextLine | undefined): string | undefined {
   return line && trimEnd(line.text, [':', '：']);
 }
 
-function buildStatement({ text }: TextLine, sectionTitle?: string): GeneratedQuestion {
-  return { type: 'statement', label: sectionTitle ?? STATEMENT_LABEL, required: false, body: text };
+function buildStatement({ text, help }: TextLine, sectionTitle?: string): GeneratedQuestion {
+  return {
+    type: 'statement',
+    label: sectionTitle ?? STATEMENT_LABEL,
+    required: false,
+    body: text,
+    help,
+  };
+}
+
+function fitsHeading(line: TextLine | undefined): boolean {
+  return line !== undefined && line.text.length <= LIMITS.titleLength && line.help === undefined;
 }
 
 /** `repairQuestion` moves an overlong label to the body or the help text, if that is free. */
-function exceedsLimits({ type, label, help, body = '', options = [] }: GeneratedQuestion): boolean {
+function fitsLimits(question: GeneratedQuestion): boolean {
+  const {
+    type,
+    label,
+    help = '',
+    body = '',
+    minLabel = '',
+    maxLabel = '',
+    options = [],
+  } = question;
   const overflowLength = type === 'consent' ? LIMITS.bodyLength : LIMITS.helpLength;
   return (
-    label.length > (help === undefined ? overflowLength : LIMITS.labelLength) ||
-    (help ?? '').length > LIMITS.helpLength ||
-    body.length > LIMITS.bodyLength ||
-    options.length > LIMITS.optionCount ||
-    options.some((option) => option.length > LIMITS.optionLabelLength)
+    label.length <= (help === '' ? overflowLength : LIMITS.labelLength) &&
+    help.length <= LIMITS.helpLength &&
+    body.length <= LIMITS.bodyLength &&
+    Math.max(minLabel.length, maxLabel.length) <= LIMITS.scaleLabelLength &&
+    options.length <= LIMITS.optionCount &&
+    options.every((option) => option.length <= LIMITS.optionLabelLength)
   );
 }

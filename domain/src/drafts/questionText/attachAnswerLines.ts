@@ -1,7 +1,7 @@
 import { AGREEMENT, isCommonOption, isFieldName } from './englishVocabulary';
 import { readOptionList } from './extractInlineOptions';
 import { findTypeHint } from './findTypeHint';
-import { hasAnswerSpace, hasCueOrColon, hasQuestionCue, isSentence } from './lineCues';
+import { hasCueOrColon, hasQuestionCue, isAnswered, isSentence } from './lineCues';
 import { readPrintedScale } from './readScale';
 import { BLANK, getShare, hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
 
@@ -36,24 +36,6 @@ function attachLine(question: TextLine, line: TextLine, next?: TextLine): TextLi
   if (!isPlainLine(line)) {
     return undefined;
   }
-  if (REQUIRED_ONLY.test(line.text)) {
-    return mergeLines(question, [line], { text: `${question.text} *` });
-  }
-  if (BLANKS_ONLY.test(line.text) && question.text.endsWith(BLANK)) {
-    // A blank above a caption, as for a signature, is not a second line of the answer.
-    const isAboveCaption = next !== undefined && !hasCueOrColon(next) && isFieldName(next.text);
-    return mergeLines(question, [line], isAboveCaption ? {} : { typeHint: 'long_text' });
-  }
-  if (BLANKS_ONLY.test(line.text)) {
-    const blank = line.text.includes('/') ? line.text : BLANK;
-    return mergeLines(question, [line], { text: `${question.text} ${blank}` });
-  }
-  if (isScaleRow(question, line)) {
-    return mergeLines(question, [line], {
-      text: `${question.text}\t${line.text}`,
-      typeHint: 'rating',
-    });
-  }
   const typeHint = findTypeHint(line.text);
   const options = readOptionRow(question, line, typeHint !== undefined);
   if (options.length > 0) {
@@ -63,13 +45,38 @@ function attachLine(question: TextLine, line: TextLine, next?: TextLine): TextLi
       typeHint: question.typeHint ?? typeHint,
     });
   }
-  if (typeHint !== undefined) {
+  if (line.options.length > 0) {
+    return undefined;
+  }
+  const isOwnQuestion = isAnswered(question) && next !== undefined && hasBoxMarker(next);
+  if (typeHint !== undefined && !isOwnQuestion) {
     // The wording of a placeholder is not kept, so its line is reported as unparsed.
     return { ...question, typeHint };
   }
-  return isHelp(question, line, next)
-    ? mergeLines(question, [line], { help: line.text })
-    : undefined;
+  const changes = readAttachment(question, line, next);
+  return changes && mergeLines(question, [line], changes);
+}
+
+function readAttachment(
+  question: TextLine,
+  line: TextLine,
+  next: TextLine | undefined,
+): Partial<TextLine> | undefined {
+  if (REQUIRED_ONLY.test(line.text)) {
+    return { text: `${question.text} *` };
+  }
+  if (BLANKS_ONLY.test(line.text) && question.text.endsWith(BLANK)) {
+    // A blank above a caption, as for a signature, is not a second line of the answer.
+    const isAboveCaption = next !== undefined && !hasCueOrColon(next) && isFieldName(next.text);
+    return isAboveCaption ? {} : { typeHint: 'long_text' };
+  }
+  if (BLANKS_ONLY.test(line.text)) {
+    return { text: `${question.text} ${line.text.includes('/') ? line.text : BLANK}` };
+  }
+  if (isScaleRow(question, line)) {
+    return { text: `${question.text}\t${line.text}`, typeHint: 'rating' };
+  }
+  return isHelp(question, line, next) ? { help: line.text } : undefined;
 }
 
 /** `Poor 1 2 3 4 5 Great` is a scale row, and `Food 1 2 3 4 5` is a question. */
@@ -81,7 +88,7 @@ function readOptionRow(question: TextLine, line: TextLine, isInstruction: boolea
   if (line.options.length > 0) {
     return line.text === '' || isInstruction ? line.options : [];
   }
-  if (question.options.length > 0 || hasAnswerSpace(question) || hasCueOrColon(line)) {
+  if (isAnswered(question) || hasCueOrColon(line) || isScaleRow(question, line)) {
     return [];
   }
   const options = readOptionList(question.text, line.text);
@@ -110,8 +117,10 @@ function isHelp(question: TextLine, line: TextLine, next: TextLine | undefined):
     return false;
   }
   if (next !== undefined && isPlainLine(next) && next.indent === line.indent) {
-    const isAnswered = hasAnswerSpace(question) || question.options.length > 0;
-    return !isAnswered && (findTypeHint(next.text) !== undefined || BLANKS_ONLY.test(next.text));
+    return (
+      !isAnswered(question) &&
+      (findTypeHint(next.text) !== undefined || BLANKS_ONLY.test(next.text))
+    );
   }
   return isIndented || (question.marker !== undefined && next !== undefined);
 }

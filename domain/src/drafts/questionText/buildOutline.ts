@@ -1,3 +1,4 @@
+import { isFieldName } from './englishVocabulary';
 import { hasCueOrColon } from './lineCues';
 import { hasBoxMarker, type TextLine } from './textLine';
 
@@ -87,10 +88,12 @@ function isSuccessor({ marker }: TextLine, next: TextLine | undefined): boolean 
 
 /** `3.` after question 2 and its option 2 is an option if question 3 follows the end of its run. */
 function continuesInnerList(line: TextLine, laterLines: TextLine[]): boolean {
-  const lineAfterRun = laterLines.find(
-    (laterLine, index) => !isSuccessor(laterLines[index - 1] ?? line, laterLine),
-  );
-  return (
-    !hasCueOrColon(line) && (lineAfterRun?.marker ?? line.marker)?.ordinal === line.marker?.ordinal
-  );
+  if (hasCueOrColon(line)) {
+    return false;
+  }
+  const items = laterLines.filter(({ marker }) => marker?.style === line.marker?.style);
+  const itemAfterRun = items.find((item, index) => !isSuccessor(items[index - 1] ?? line, item));
+  return itemAfterRun === undefined
+    ? !isFieldName(line.text)
+    : itemAfterRun.marker?.ordinal === line.marker?.ordinal;
 }

@@ -2,14 +2,14 @@ import { compact, trim, trimEnd } from 'es-toolkit';
 import type { QuestionType } from '../../questions';
 import type { GeneratedQuestion } from '../generatedForm';
 import { isExclusiveOption, MULTIPLE_CHOICE_INSTRUCTION } from './englishVocabulary';
-import { findTypeHint } from './findTypeHint';
+import { findNotedType } from './findTypeHint';
 import { inferQuestionType } from './inferQuestionType';
 import { hasRequiredMark, REQUIRED_MARK } from './lineCues';
-import { findScaleType, readDescribedScale, readPrintedScale } from './readScale';
+import { findScaleType, readDescribedScale, readPrintedScale, type Scale } from './readScale';
 import { BLANK, CHECKBOX, DATE_BLANK, getShare, type TextLine } from './textLine';
 
-const BRACKETED_NOTE = /\s?[([][^()[\]]{1,50}[)\]]/g;
-const OPTIONAL_NOTE = /^\s?.optional.$/i;
+const BRACKETED_NOTE = /\s?[([]([^()[\]]{1,50})[)\]]/g;
+const OPTIONAL_MARK = /\s?[([]optional[)\]]|[,;] optional(?=[)\]])/i;
 /** A blank before a unit or a note, as in `Weight: ___ kg`. */
 const BLANK_BEFORE_SUFFIX = /:?\s?___\s?\(?([^\s()_.]{1,12}|(?<=\()[^()_]{1,60})\)?$/;
 const EDGE_CHARACTERS = [...' \t:：_/☐○$£€–—-'];
@@ -19,14 +19,10 @@ const SINGLE_ANSWER_LABEL =
 
 /** Reads the label, type, options and required flag of a line that is a question. */
 export function buildQuestion(line: TextLine): GeneratedQuestion {
-  const notes = line.text.match(BRACKETED_NOTE) ?? [];
-  const [typeHint] = compact([...notes.map(findTypeHint), line.typeHint]);
-  const text = line.text
-    .replace(REQUIRED_MARK, '')
-    .replace(BRACKETED_NOTE, (note) =>
-      OPTIONAL_NOTE.test(note) || findTypeHint(note) ? '' : note,
-    );
-  const label = cleanLabel(text) || line.text;
+  const text = line.text.replace(REQUIRED_MARK, '').replace(OPTIONAL_MARK, '');
+  const notes = [...text.matchAll(BRACKETED_NOTE)].map(([, note = '']) => note);
+  const [typeHint] = compact([...notes.map(findNotedType), line.typeHint]);
+  const label = cleanLabel(text.replace(BRACKETED_NOTE, removeTypeNote)) || line.text;
   const base = { label, required: hasRequiredMark(line), help: line.help };
 
   const options = compact(line.options.map(cleanOption));
@@ -41,6 +37,10 @@ export function buildQuestion(line: TextLine): GeneratedQuestion {
     : { ...base, ...scale, label: cleanLabel(scale.label) || label };
 }
 
+function removeTypeNote(bracketedNote: string, note: string): string {
+  return findNotedType(note) === undefined ? bracketedNote : '';
+}
+
 function cleanLabel(text: string): string {
   const label = trim(text.replaceAll(DATE_BLANK, BLANK), EDGE_CHARACTERS);
   return label.replace(BLANK_BEFORE_SUFFIX, ' ($1)');
@@ -50,7 +50,7 @@ function cleanOption(option: string): string {
   return trimEnd(option.replace(/^[☐○]/, ''), [...' \t:：_,;']).trim();
 }
 
-function inferChoiceType(line: TextLine): Pick<GeneratedQuestion, 'type' | 'ratingMax'> {
+function inferChoiceType(line: TextLine): Omit<Scale, 'label'> {
   const { text, options, typeHint } = line;
   if (YES_NO.test(options.join('|'))) {
     return { type: 'yes_no' };
@@ -58,6 +58,10 @@ function inferChoiceType(line: TextLine): Pick<GeneratedQuestion, 'type' | 'rati
   const scaleType = findScaleType(options);
   if (scaleType !== undefined && inferQuestionType(text) !== 'number') {
     return scaleType;
+  }
+  const labelledScaleType = findScaleType(options.slice(1, -1));
+  if (labelledScaleType !== undefined && !/\d/.test(`${options[0]}${options.at(-1)}`)) {
+    return { ...labelledScaleType, minLabel: options[0], maxLabel: options.at(-1) };
   }
   if (typeHint === 'multi_choice' || MULTIPLE_CHOICE_INSTRUCTION.test(text)) {
     return { type: 'multi_choice' };
@@ -76,7 +80,10 @@ function inferOpenType({ text, marker, typeHint }: TextLine, label: string): Que
   if (isTickBox && !text.includes(BLANK) && !['consent', 'signature'].includes(labelType)) {
     return 'yes_no';
   }
-  if (typeHint === 'date' || text.includes(DATE_BLANK)) {
+  if (typeHint !== undefined && !/_(text|choice)$/.test(typeHint)) {
+    return typeHint;
+  }
+  if (text.includes(DATE_BLANK)) {
     return 'date';
   }
   const isGeneric = labelType === 'short_text' || labelType === 'yes_no';

@@ -2,6 +2,7 @@ import { trimEnd, upperFirst } from 'es-toolkit';
 import type { ClassifiedLine } from './classifyOutline';
 import { AGREEMENT, FORM_NOUN, isFieldName } from './englishVocabulary';
 import { extractInlineOptions } from './extractInlineOptions';
+import { hasWords } from './lineCues';
 import { splitOutsideBrackets } from './splitList';
 import { isPlainLine, type TextLine } from './textLine';
 
@@ -14,6 +15,7 @@ const ITEM_SEPARATOR =
 const REQUEST_PREFIX =
   /^(?:please )?(?:(?:i|we)(?: need| want| would like|['’]d like)|create|make|build|draft|generate|it should)?(?: me)? ?(?:an? |the )?/i;
 const ITEM_PREFIX = /^(?:(?:also|then|finally|add|(?:finish|end) with) )*(?:(?:an?|the|their) )?/i;
+const FILLER_ONLY = /^(?:(?:please|also|then|finally|it|should|we|i|want|need),? ?)*$/i;
 const REQUIRED_PREFIX = /^(required|optional) (.+)/i;
 
 /**
@@ -39,9 +41,15 @@ export function classifySentence(lines: TextLine[]): ClassifiedLine[] | undefine
     return undefined;
   }
   const questions = items.map((item): ClassifiedLine => {
-    return { role: 'question', line: extractInlineOptions({ ...line, text: formatLabel(item) }) };
+    const itemLine = extractInlineOptions({ ...line, text: formatLabel(item) });
+    return { role: hasWords(itemLine) ? 'question' : 'unparsed', line: itemLine };
   });
-  return [{ role: 'title', line: heading ?? { ...line, text: subject } }, ...questions];
+  const unusedSubjects = parts
+    .slice(heading === undefined ? 1 : 0)
+    .filter((part) => !FILLER_ONLY.test(part.subject))
+    .map((): ClassifiedLine => ({ role: 'unparsed', line }));
+  const titleLine = heading ?? { ...line, text: subject };
+  return [{ role: 'title', line: titleLine }, ...questions, ...unusedSubjects];
 }
 
 function isDescription(line: TextLine): boolean {

@@ -1,29 +1,51 @@
+import { compact } from 'es-toolkit';
 import { GAP, mergeLines, type TextLine } from './textLine';
 
 const BOXES_ONLY = /^[☐○\s]+$/;
+const GRID_INSTRUCTION = /[:：?？]$|\bfollowing\b/i;
+const MAX_HEADER_LENGTH = 500;
+
+interface Grid {
+  header: TextLine;
+  /** The line above the header, such as `Please rate the following:`. */
+  instruction?: TextLine;
+}
 
 /** Gives each row of a grid, such as `Food ○ ○ ○`, the column headings above it as options. */
 export function expandGrids(lines: TextLine[]): TextLine[] {
-  const expandedLines: TextLine[] = [];
-  let header: TextLine | undefined;
-  let columns: string[] = [];
-  for (const line of lines) {
-    const boxIndex = line.text.search(/[☐○]/);
-    const boxes = boxIndex > 0 ? line.text.slice(boxIndex) : '';
-    const boxCount = BOXES_ONLY.test(boxes) ? boxes.replace(/\s/g, '').length : 0;
-    if (header === undefined || boxCount < 2 || boxCount > columns.length) {
-      header = line;
-      columns = line.text.split(line.text.includes(GAP) ? GAP : ' ');
-      expandedLines.push(line);
-      continue;
+  const mergedLines = new Set<TextLine | undefined>();
+  let grid: Grid | undefined;
+  const expandedLines = lines.map((line, index) => {
+    const row = grid && readRow(line, grid);
+    if (row !== undefined) {
+      mergedLines.add(grid?.header).add(grid?.instruction);
+      return row;
     }
-    if (expandedLines.at(-1) === header) {
-      expandedLines.pop();
-    }
-    const text = line.text.slice(0, boxIndex).trim();
-    // A header with more cells than the row has boxes is only partly used, so it is reported.
-    const usedLines = boxCount === columns.length ? [header] : [];
-    expandedLines.push(mergeLines(line, usedLines, { text, options: columns.slice(-boxCount) }));
+    const previous = lines[index - 1];
+    const hasInstruction = previous !== undefined && GRID_INSTRUCTION.test(previous.text);
+    grid = { header: line, instruction: hasInstruction ? previous : undefined };
+    return line;
+  });
+  return expandedLines.filter((line) => !mergedLines.has(line));
+}
+
+function readRow(line: TextLine, { header, instruction }: Grid): TextLine | undefined {
+  const boxIndex = line.text.search(/[☐○]/);
+  const boxes = line.text.slice(boxIndex);
+  const isHeaderShort = header.text.length + (instruction?.text.length ?? 0) <= MAX_HEADER_LENGTH;
+  if (boxIndex <= 0 || !BOXES_ONLY.test(boxes) || !isHeaderShort) {
+    return undefined;
   }
-  return expandedLines;
+  const boxCount = boxes.replace(/\s/g, '').length;
+  const columns = header.text.split(header.text.includes(GAP) ? GAP : ' ');
+  if (boxCount < 2 || boxCount > columns.length) {
+    return undefined;
+  }
+  // A header with more cells than the row has boxes is only partly used, so it is reported.
+  const usedLines = compact([boxCount === columns.length && header, instruction]);
+  return mergeLines(line, usedLines, {
+    text: line.text.slice(0, boxIndex).trim(),
+    options: columns.slice(-boxCount),
+    help: instruction?.text,
+  });
 }

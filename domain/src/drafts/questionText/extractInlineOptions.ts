@@ -6,10 +6,13 @@ import { splitAtOrdinals, splitOptionList, splitTrailingBrackets } from './split
 import { CHECKBOX, type TextLine } from './textLine';
 
 const BOX = /[☐○]/;
-const LABEL_END = /[?？؟：]|:(?!\S)|\t|\s[-–—]\s/g;
+const LABEL_END = /[?？؟：。]|:(?!\S)|(?<=[^.\s]{3})\.(?=\s)|\t/g;
+const DASH = /(?<![/|,])\s[-–—]\s(?![/|])/g;
 const TRAILING_YES_NO = /\s(Yes|YES|Y)(?:\s?___)?(?:\s?\/\s?|\s|\sor\s)(No|NO|N)$/;
 const EXAMPLE_OR_FORMAT =
-  /^(?:e\.?g\b|i\.e\b|ex[.:]|for (?:example|instance)|such as|like |incl|if |please |in |or |and |optional)|\betc\b|=|:\/\/|^[dmyja]{1,4}\s?\/\s?[dmyja]{2,4}\b/i;
+  /^(?:e\.?g\b|i\.e\b|ex[.:]|for (?:example|instance)|such as|like |incl|if |please |in |or |and |optional)|\b(?:etc|optional)\b|=|:\/\/|^[dmyja]{1,4}\s?\/\s?[dmyja]{2,4}\b/i;
+const INSTRUCTION_BEFORE_LIST =
+  /\(((?:select|choose|check|tick|pick|options|dropdown)[a-z ]{0,20}): /i;
 const COMPOSITE_FIELD = /\b(?:name|address)\W{0,3}$/i;
 const STRONG_SEPARATOR = /\s\/\s|[|\t／]/;
 const LOWER_CASE_START = /^\p{Ll}/u;
@@ -23,6 +26,7 @@ type LabelAndOptions = string[];
 export function extractInlineOptions(line: TextLine): TextLine {
   const text = line.text
     .replace(REQUIRED_MARK, '')
+    .replace(INSTRUCTION_BEFORE_LIST, '($1) (')
     .replace(/:?\s{0,3}(?:___)?\s{0,3}$/, '')
     .trim();
   const [label = '', ...options] =
@@ -103,7 +107,11 @@ function splitTrailingList(text: string): LabelAndOptions | undefined {
 
 /** A bracketed note after the punctuation, as in `Size? (choose one) S / M`, is part of the label. */
 function listLabelEndIndexes(text: string): number[] {
-  return [...text.matchAll(LABEL_END)].map(({ 0: punctuation, index }) => {
+  const punctuationMatches = [...text.matchAll(LABEL_END)];
+  const dashMatches = [...text.matchAll(DASH)];
+  // Several dashes belong to the options, as in `1 - Poor / 2 - Fair`.
+  const isDashLabelEnd = dashMatches.length === 1 && punctuationMatches.length === 0;
+  return (isDashLabelEnd ? dashMatches : punctuationMatches).map(({ 0: punctuation, index }) => {
     const endIndex = index + punctuation.length;
     const [note = ''] =
       /^\s{0,3}(?:\([^()]*\):?\s|[-–—:]\s)/.exec(text.slice(endIndex, endIndex + 80)) ?? [];

@@ -27,3 +27,20 @@ export function findTypeHint(text: string): QuestionType | undefined {
   const hint = text.replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
   return HINT_PATTERNS.find(([, pattern]) => pattern.test(hint))?.[0];
 }
+
+/** These are type names in brackets, as in `Contact [email]`, but labels on a line of their own. */
+const NOTED_TYPES = new Map<string, QuestionType>([
+  ['text', 'short_text'],
+  ['email', 'email'],
+  ['phone', 'phone'],
+  ['number', 'number'],
+  ['date', 'date'],
+  ['rating', 'rating'],
+  ['signature', 'signature'],
+  ['photo', 'photo'],
+]);
+
+/** `note` is the text between a pair of brackets in a label. */
+export function findNotedType(note: string): QuestionType | undefined {
+  return NOTED_TYPES.get(note) ?? findTypeHint(note);
+}

@@ -22,6 +22,7 @@ const TYPE_PATTERNS: [QuestionType, RegExp][] = [
     'signature',
     /\bsignature\b(?! (dish|drink|cocktail))|\bsign (here|below)\b|^(please )?sign(ed)?( by\b|$| (the|to)\b)/i,
   ],
+  ['short_text', /\b(method|preference)\b/i],
   ['email', /\be-?mail\b/i],
   [
     'phone',

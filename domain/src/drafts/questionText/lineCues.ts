@@ -5,10 +5,11 @@ import { BLANK, type TextLine } from './textLine';
 const QUESTION_MARK = /[?？؟](?!\))/;
 const TRAILING_COLON = /[:：]$/;
 const SENTENCE_END = /[.!。！।]["”’)]?$/;
+const MAX_ASIDE_ITEM_COUNT = 3;
 const MIN_SENTENCE_LENGTH = 16;
 
 export const REQUIRED_MARK =
-  /^[*＊]|\(\*\)|[*＊](?:\s?required\b)?(?![\p{L}\p{N}])|[([（【](?:required(?: field)?|mandatory|必須|必填)[)\]）】]|(?<=[-–—,?\t] ?)required(?=:?\s?(?:___)?$)/giu;
+  /^[*＊]|\(\*\)|[*＊](?:\s?required\b)?(?![\p{L}\p{N}])|[([（【](?:required(?: field)?|mandatory|必須|必填)[)\]）】]|[,;] required(?=[)\]])|(?<=[([])required[,;] |(?<=[-–—,?\t] ?)required(?=:?\s?(?:___)?$)/giu;
 
 export function hasQuestionMark({ text }: TextLine): boolean {
   return QUESTION_MARK.test(text);
@@ -32,15 +33,25 @@ export function hasAnswerSpace(line: TextLine): boolean {
   return line.text.includes(BLANK) || (line.typeHint !== undefined && !hasChoiceHint(line));
 }
 
+export function isAnswered(line: TextLine): boolean {
+  return hasAnswerSpace(line) || line.options.length > 0;
+}
+
 /** Returns true if punctuation or layout marks `line` as a question, in any language. */
 export function hasQuestionCue(line: TextLine): boolean {
   return (
     hasQuestionMark(line) ||
     hasRequiredMark(line) ||
     hasChoiceHint(line) ||
-    line.options.length > 0 ||
+    hasPrintedOptions(line) ||
     (hasAnswerSpace(line) && !isCommonOption(line.text))
   );
+}
+
+/** `Public transport (bus, train)` may be a question with options, or itself an option. */
+function hasPrintedOptions({ options, fullText = '' }: TextLine): boolean {
+  const isAside = fullText.endsWith(`(${options.join(', ')})`) && !options.some(isCommonOption);
+  return options.length > (isAside ? MAX_ASIDE_ITEM_COUNT : 0);
 }
 
 /** A colon is a weaker cue than the others, because it also ends headings. */
@@ -50,4 +61,8 @@ export function hasCueOrColon(line: TextLine): boolean {
 
 export function isSentence({ text }: TextLine): boolean {
   return text.length >= MIN_SENTENCE_LENGTH && SENTENCE_END.test(text);
+}
+
+export function hasWords({ text }: TextLine): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
 }

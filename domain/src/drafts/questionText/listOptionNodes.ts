@@ -2,18 +2,24 @@ import { takeWhile } from 'es-toolkit';
 import type { OutlineNode } from './buildOutline';
 import {
   AGREEMENT,
-  CONTACT_METHOD_QUESTION,
   FORM_NOUN,
   isCommonOption,
+  isContactMethod,
+  isExclusiveOption,
   isFieldName,
 } from './englishVocabulary';
-import { hasAnswerSpace, hasCueOrColon, hasQuestionCue, hasQuestionMark } from './lineCues';
-import { hasRequiredMark, hasTrailingColon } from './lineCues';
-import type { GetStyleUsage } from './measureListStyles';
+import {
+  hasCueOrColon,
+  hasQuestionCue,
+  hasQuestionMark,
+  hasRequiredMark,
+  hasTrailingColon,
+  isAnswered,
+} from './lineCues';
+import { QUESTION_STYLE_SHARE, type GetStyleUsage } from './measureListStyles';
 import { getShare, hasBoxMarker, type TextLine } from './textLine';
 
-/** A style with at least this share of recognizable questions is used for questions. */
-export const QUESTION_STYLE_SHARE = 0.4;
+const MAX_SHORT_OPTION_WORD_COUNT = 4;
 
 /** Returns the children of `node` that are its options. The others are questions of their own. */
 export function listOptionNodes(
@@ -53,18 +59,16 @@ function decideFromLines(
   const childTexts = children.map((child) => child.line.text);
   const continuesEarlierList =
     firstChild.marker?.kind === 'number' && Number(firstChild.marker.ordinal) > 1;
-  if (getShare(childTexts, isCommonOption) >= 0.5) {
+  if (getShare(children, isCommonOptionNode) >= 0.5) {
     return true;
   }
   if (continuesEarlierList || getShare(children, isQuestionNode) > 0.5) {
     return false;
   }
-  const isAnswered = hasAnswerSpace(line) || line.options.length > 0;
-  if (isAnswered && firstChild.indent <= line.indent) {
-    // Boxes below a row of boxes continue it. Any other list below an answer is a new list.
-    return line.options.length > 2 && hasBoxMarker(firstChild) && !AGREEMENT.test(firstChild.text);
+  if (isAnswered(line) && firstChild.indent <= line.indent) {
+    return continuesOptionRow(line, firstChild);
   }
-  if (CONTACT_METHOD_QUESTION.test(line.text) && line.headingStyle === undefined) {
+  if (getShare(childTexts, (text) => isContactMethod(line.text, text)) >= 0.5) {
     return true;
   }
   if (isFirstNode && line.marker === undefined && getShare(childTexts, isFieldName) >= 0.5) {
@@ -78,8 +82,19 @@ function decideFromLines(
   return isTitle || (isLoneItem && line.marker === undefined) ? false : undefined;
 }
 
+function isCommonOptionNode({ line, children }: OutlineNode): boolean {
+  return children.length === 0 && isCommonOption(line.text);
+}
+
 function isQuestionNode({ line, children }: OutlineNode): boolean {
-  return hasCueOrColon(line) || children.length > 1;
+  return hasCueOrColon(line) || (children.length > 0 && !isExclusiveOption(line.text));
+}
+
+/** Below `☐ Yes ☐ No`, `☐ Not sure` is an option and `☐ Send me the newsletter too` is not. */
+function continuesOptionRow({ options }: TextLine, next: TextLine): boolean {
+  const isShort = next.text.split(' ').length <= MAX_SHORT_OPTION_WORD_COUNT;
+  const isOpenRow = options.length > 0 && (options.length !== 2 || isShort);
+  return isOpenRow && hasBoxMarker(next) && !AGREEMENT.test(next.text);
 }
 
 function decideFromStyles(line: TextLine, firstChild: TextLine, getUsage: GetStyleUsage): boolean {

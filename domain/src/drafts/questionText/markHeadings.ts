@@ -46,7 +46,11 @@ export function markHeadings(lines: TextLine[]): TextLine[] {
 }
 
 function isUpperCase(line: TextLine | undefined): boolean {
-  return line !== undefined && /\p{Lu}/u.test(line.text) && !/[\p{Ll}\p{Lo}☐○]/u.test(line.text);
+  return (
+    line !== undefined &&
+    /\p{Lu}/u.test(line.text) &&
+    !/[\p{Ll}\p{Lo}☐○]|\/.{1,60}\//u.test(line.text)
+  );
 }
 
 /** Excludes abbreviations and single field names: `DOB`, `EMAIL`. */

@@ -8,7 +8,7 @@ import { GAP, hasBoxMarker, type ListMarker, type TextLine } from './textLine';
 const NEXT_BOX = /[☐○]|\s___\s?(?=[\p{L}\p{N}])/u;
 /** After a blank, or at a gap between two labels that each have a colon. */
 const FIELD_BOUNDARY =
-  /(?<=___(?: ?\*)?(?: \p{Ll}{1,5})?)[,;]?\s(?=\*?[\p{Lu}\p{Lo}\p{Nd}¿]|[\p{L} -]{1,30}:)|(?<=___)(?=[\p{Lu}\p{Lo}][^_]{1,30}___)|(?<=[:：]|[☐○][^\t]{1,40})\t(?=[^\t☐○:：_]{1,40}[:：])/u;
+  /(?<=___(?: ?\*)?(?: \p{Ll}{1,5})?)[,;]?\s(?=\*?[\p{Lu}\p{Lo}\p{Nd}¿]|[\p{L} -]{1,40}[:?])|(?<=___)(?=[\p{Lu}\p{Lo}][^_]{1,30}___)|(?<=[:：]|[☐○][^\t]{1,40})\t(?=[^\t☐○:：_]{1,40}[:：])/u;
 const MAX_TRAILING_LABEL_LENGTH = 40;
 
 /** Gives each item its own line where one line holds several: `Name: ___ Date: ___`, `☐ A ☐ B`. */

@@ -1,18 +1,13 @@
-import { compact, escapeRegExp } from 'es-toolkit';
+import { compact, escapeRegExp, maxBy } from 'es-toolkit';
 
 const OPENING_BRACKETS = '([（';
 const CLOSING_BRACKETS = ')]）';
-const FIRST_ORDINAL = /(?<!\S)(\(?)([aA1])([.)])\s/;
+const FIRST_ORDINAL = /(?<!\S)(\(?)([aA1])([.)](?=\s)|[．、）])/;
 
 /** In descending order of how certainly each one separates options. */
-const OPTION_SEPARATORS = [
-  /\s?\|\s?/,
-  /\s[/•·]\s|／/,
-  /\t/,
-  /[;；]\s?/,
-  /,\s(?:or )?|[，、،]/,
-  /\//,
-];
+const STRONG_SEPARATORS = [/\s?\|\s?/, /\s[/•·]\s|／/, /\t/, /[;；]\s?/];
+/** These also occur inside options, so the one that yields the most items is the separator. */
+const WEAK_SEPARATORS = [/,\s(?:or )?|[，、،]/, /\//];
 
 /** Splits `text` at each match of `separator` that is not in brackets. Parts are trimmed. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
@@ -35,9 +30,15 @@ export function splitOutsideBrackets(text: string, separator: RegExp): string[] 
 
 /** Splits at the strongest separator in `text`. Returns no items if it has none. */
 export function splitOptionList(text: string): string[] {
-  const separators = OPTION_SEPARATORS.filter((separator) => separator.test(text));
-  const splits = separators.map((separator) => splitOutsideBrackets(text, separator));
-  return splits.find((items) => items.length > 1) ?? [];
+  const [strongSplit] = listSplits(text, STRONG_SEPARATORS);
+  return strongSplit ?? maxBy(listSplits(text, WEAK_SEPARATORS), (items) => items.length) ?? [];
+}
+
+function listSplits(text: string, separators: RegExp[]): string[][] {
+  return separators
+    .filter((separator) => separator.test(text))
+    .map((separator) => splitOutsideBrackets(text, separator))
+    .filter((items) => items.length > 1);
 }
 
 /** Splits `Size a) S b) M` into `['Size', 'S', 'M']`. Returns `[text]` for fewer than two items. */
@@ -48,7 +49,7 @@ export function splitAtOrdinals(text: string): string[] {
   }
   const [, opening = '', firstOrdinal = '', closing = ''] = first;
   const markerPattern = new RegExp(
-    `(?<!\\S)${escapeRegExp(opening)}(\\w{1,3})${escapeRegExp(closing)}\\s`,
+    `(?<!\\S)${escapeRegExp(opening)}(\\w{1,3})${escapeRegExp(closing)}(?!\\d)`,
     'g',
   );
   const parts: string[] = [];
