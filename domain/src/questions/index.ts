@@ -1,4 +1,5 @@
 export * from './answer';
+export * from './buildStrokePath';
 export * from './condition';
 export * from './limits';
 export * from './question';

@@ -1,1 +1,2 @@
-export {};
+export * from './formTemplates';
+export type { FormTemplate } from './defineTemplate';
