@@ -1,0 +1,4 @@
+export * from './counters';
+export * from './deviceState';
+export * from './forms';
+export * from './responses';
