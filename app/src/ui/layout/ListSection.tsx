@@ -1,0 +1,34 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../display/Text';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { spacing } from '../theme/tokens';
+import { Card } from './Card';
+
+interface ListSectionProps extends PropsWithChildren {
+  title: string;
+}
+
+/** A titled card of rows, with a hairline between its direct children. */
+export function ListSection({ title, children }: ListSectionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <Text variant="labelMedium" color="onSurfaceVariant" headingLevel={2}>
+        {title}
+      </Text>
+      <Card>
+        <View style={styles.rows}>
+          {Children.map(children, (child) => child && <View style={styles.row}>{child}</View>)}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  section: { gap: spacing.xs },
+  rows: { overflow: 'hidden', paddingHorizontal: spacing.md },
+  // The negative margin moves the first row's hairline outside the clipped container.
+  row: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+}));
