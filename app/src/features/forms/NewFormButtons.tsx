@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/routes';
+import { useOpenNewForm } from '../../navigation/useOpenNewForm';
+import { Button } from '../../ui';
+
+export function NewFormButtons({ shouldGrow }: { shouldGrow?: boolean }): ReactNode {
+  const navigation = useAppNavigation();
+  const openNewForm = useOpenNewForm();
+  return (
+    <>
+      <Button label="New blank" icon="plus" shouldGrow={shouldGrow} onPress={openNewForm} />
+      <Button
+        label="New with AI"
+        icon="auto-fix"
+        variant="filled"
+        shouldGrow={shouldGrow}
+        onPress={() => navigation.navigate('AiDraft')}
+      />
+    </>
+  );
+}

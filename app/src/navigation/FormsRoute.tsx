@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { BackupNotices } from '../features/backup/BackupNotices';
+import { UnsavedEditsNotice } from '../features/editor/UnsavedEditsNotice';
+import { FormsScreen } from '../features/forms/FormsScreen';
+import { UnfinishedEntriesNotice } from '../features/staffMode/UnfinishedEntriesNotice';
+import { SubscriptionNotice } from '../features/subscription/SubscriptionNotice';
+
+export function FormsRoute(): ReactNode {
+  return (
+    <FormsScreen
+      notices={
+        <>
+          <UnsavedEditsNotice />
+          <UnfinishedEntriesNotice />
+          <SubscriptionNotice />
+          <BackupNotices />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { BackupSettingsSection } from '../features/backup/BackupSettingsSection';
+import { DraftingSettingsSection } from '../features/drafting/DraftingSettingsSection';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SubscriptionSettingsSection } from '../features/subscription/SubscriptionSettingsSection';
+
+export function SettingsRoute(): ReactNode {
+  return (
+    <SettingsScreen
+      subscriptionSection={<SubscriptionSettingsSection />}
+      draftingSection={<DraftingSettingsSection />}
+      backupSection={<BackupSettingsSection />}
+    />
+  );
+}

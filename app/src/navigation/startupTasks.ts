@@ -1,0 +1,9 @@
+import type { AppServices } from '../services/AppServices';
+import { deleteOrphanedAttachments } from '../storage/attachments';
+import { purgeDeletedData } from '../storage/purgeDeletedData';
+
+/** The tasks run in this order before the first screen appears. */
+export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
+  deleteOrphanedAttachments,
+  (services) => purgeDeletedData(services, []),
+];

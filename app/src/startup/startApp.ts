@@ -1,0 +1,35 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { NewerDatabaseError } from '../database/openDatabase';
+import { logError } from '../logError';
+import { STARTUP_TASKS } from '../navigation/startupTasks';
+import { createQueryClient } from '../queries/createQueryClient';
+import { buildPreferencesQuery } from '../queries/usePreferences';
+import { openAppServices, type AppServices } from '../services/AppServices';
+import type { Services } from '../services/Services';
+
+export type StartupFailure = 'newer_database' | 'unreadable_database';
+
+export type StartupResult =
+  | { status: 'started'; appServices: AppServices; queryClient: QueryClient }
+  | { status: 'failed'; failure: StartupFailure };
+
+export async function startApp(services: Services): Promise<StartupResult> {
+  try {
+    const appServices = await openAppServices(services);
+    await runStartupTasks(appServices);
+    const queryClient = createQueryClient();
+    await queryClient.fetchQuery(buildPreferencesQuery(appServices.database));
+    return { status: 'started', appServices, queryClient };
+  } catch (error) {
+    logError('Startup failed', error);
+    const isNewer = error instanceof NewerDatabaseError;
+    return { status: 'failed', failure: isNewer ? 'newer_database' : 'unreadable_database' };
+  }
+}
+
+/** A failed task does not block the launch, so that a full device can still be cleaned up. */
+async function runStartupTasks(appServices: AppServices): Promise<void> {
+  for (const task of STARTUP_TASKS) {
+    await task(appServices).catch((error: unknown) => logError('Startup task failed', error));
+  }
+}
