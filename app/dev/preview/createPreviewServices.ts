@@ -1,0 +1,47 @@
+import { once } from 'es-toolkit';
+import { systemClock } from '../../src/services/Clock';
+import type { Services } from '../../src/services/Services';
+import { createFakeAccountServices } from '../fakes/createFakeAccountServices';
+import { createFakeCamera } from '../fakes/createFakeCamera';
+import { createFakeDraftServices } from '../fakes/createFakeDraftServices';
+import { createFakeKioskDevice } from '../fakes/createFakeKioskDevice';
+import { FAKE_SUBSCRIPTIONS } from '../fakes/FakeBillingProvider';
+import { findQueryParameter } from './findQueryParameter';
+import {
+  createDownloadShareSheet,
+  createFileInputPickers,
+  createIndexedDbFileSystem,
+} from './services/browserFiles';
+import { createPrintPdfRenderer } from './services/createPrintPdfRenderer';
+import { createZipArchiver } from './services/createZipArchiver';
+import { openWorkerSqlConnection } from './services/openWorkerSqlConnection';
+import { webCryptoProvider } from './services/webCryptoProvider';
+
+export function createPreviewServices(storageName: string): Services {
+  const files = createIndexedDbFileSystem(storageName);
+  const subscription = FAKE_SUBSCRIPTIONS.find((name) => name === findQueryParameter('pro'));
+  return {
+    openSqlConnection: once(() => openWorkerSqlConnection(storageName)),
+    files,
+    secureStorage: {
+      findItem: async (key) => localStorage.getItem(`${storageName}/${key}`) ?? undefined,
+      setItem: async (key, value) => localStorage.setItem(`${storageName}/${key}`, value),
+      deleteItem: async (key) => localStorage.removeItem(`${storageName}/${key}`),
+    },
+    crypto: webCryptoProvider,
+    clock: systemClock,
+    deviceInfo: {
+      getLocale: () => Intl.NumberFormat().resolvedOptions().locale,
+      getModelName: () => 'Browser',
+    },
+    shareSheet: createDownloadShareSheet(files),
+    pickers: createFileInputPickers(files),
+    browser: { openUrl: async (url) => void window.open(url) },
+    camera: createFakeCamera(files),
+    pdfRenderer: createPrintPdfRenderer(files),
+    archiver: createZipArchiver(files),
+    kioskDevice: createFakeKioskDevice(),
+    ...createFakeDraftServices(),
+    ...createFakeAccountServices({ clock: systemClock, subscription }),
+  };
+}

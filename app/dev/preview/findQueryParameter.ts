@@ -1,0 +1,3 @@
+export function findQueryParameter(name: string): string | undefined {
+  return new URLSearchParams(location.search).get(name) || undefined;
+}

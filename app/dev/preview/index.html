@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Form Kiosk</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Fields draw their own focus border. */
+      input,
+      textarea {
+        outline: none;
+      }
+      /* Without this, the browser scrolls instead of dragging. */
+      [data-testid='drag-handle'] {
+        touch-action: none;
+      }
+      #second-tab-message {
+        margin: 40vh 24px;
+        font: 18px sans-serif;
+        text-align: center;
+        animation: appear 0s 1s backwards;
+      }
+      @keyframes appear {
+        from {
+          visibility: hidden;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <p id="second-tab-message">
+      The preview is open in another tab. Close that tab to continue here.
+    </p>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,30 @@
+const preset = require('@react-native/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/',
+  'color(-string|-convert|-name)?/',
+  'react-error-boundary/',
+  'standard-navigation',
+  'uuid/',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testEnvironment: '<rootDir>/test/AppTestEnvironment.js',
+  testTimeout: 30_000,
+  transform: {
+    ...preset.transform,
+    '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpTests.ts'],
+};
