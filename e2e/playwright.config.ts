@@ -24,8 +24,8 @@ export default defineConfig({
     launchOptions: { executablePath: getChromiumPath(), args: ['--disable-quic'] },
   },
   projects: [
-    { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
-    { name: 'tablet', use: { viewport: { width: 1180, height: 820 } } },
+    { name: 'phone', grepInvert: /@tablet/, use: { viewport: { width: 390, height: 844 } } },
+    { name: 'tablet', grepInvert: /@phone/, use: { viewport: { width: 1180, height: 820 } } },
   ],
   // A bundle loads faster than the dev server's modules. Development mode keeps React's warnings.
   webServer: {
