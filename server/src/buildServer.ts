@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance, type FastifyLoggerOptions, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/authRoutes';
@@ -17,21 +16,9 @@ import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { healthRoutes } from './http/healthRoutes';
 import { createRateLimiters } from './http/RateLimiter';
+import { setSecurityHeaders } from './http/setSecurityHeaders';
 
 const MAX_BODY_BYTE_COUNT = 32 * 1024;
-
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: "'none'",
-    styleSrc: "'self'",
-    fontSrc: "'self'",
-    imgSrc: "'self'",
-    formAction: "'self'",
-    baseUri: "'none'",
-    frameAncestors: "'none'",
-  },
-};
 
 interface ServerDependencies {
   config: Config;
@@ -65,11 +52,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'Route not found');
   });
-  server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  server.addHook('onRequest', setSecurityHeaders);
 
   server.register(healthRoutes, { database });
   server.register(authRoutes, { database, mailer, sessionStore, signInCodeStore, rateLimiters });

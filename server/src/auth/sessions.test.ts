@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { expect, vi } from 'vitest';
 import { test } from '../../test/fixtures';
 import { checkouts, payments, sessions, subscriptions, users } from '../database/schema';
+import { createSessionLoader } from './createSessionLoader';
 
 test.for([
   ['missing', () => undefined],
@@ -64,4 +66,20 @@ test('deleting the account removes all of its rows', async ({ api, database }) =
 
   const tables = [users, sessions, checkouts, subscriptions, payments];
   expect(await Promise.all(tables.map((table) => database.$count(table)))).toEqual([0, 0, 0, 0, 0]);
+});
+
+test('a batch of lookups returns each session in the order requested', async ({
+  api,
+  database,
+}) => {
+  const [first, second] = [await api.signIn('a@example.com'), await api.signIn('b@example.com')];
+  const sessionIds = [decodeJwt(second.token).jti, randomUUID(), decodeJwt(first.token).jti];
+
+  const loadedSessions = await createSessionLoader(database).loadMany(sessionIds);
+
+  expect(loadedSessions.map((session) => session?.userId)).toEqual([
+    second.userId,
+    undefined,
+    first.userId,
+  ]);
 });
