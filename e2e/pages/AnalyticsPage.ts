@@ -1,0 +1,18 @@
+import { BasePage } from './BasePage';
+
+export class AnalyticsPage extends BasePage {
+  /** `label` is `Total responses`, `Completed`, `Partial` or `Completion rate`. */
+  getTotal(label) {
+    return this.getControl(new RegExp(`^${label}: `), 'group').getByTestId('total-value');
+  }
+
+  /** `title` is a question's label, or a chart's title such as `Responses per day`. */
+  getChart(title) {
+    return this.getControl(title, 'region');
+  }
+
+  /** A bar's accessible name is `<label>: <count>, <percentage>`. */
+  getBar(chartTitle, label) {
+    return this.getChart(chartTitle).getByRole('button', { name: `${label}: ` });
+  }
+}
