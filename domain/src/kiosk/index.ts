@@ -1,1 +1,4 @@
+export * from './exitPin';
+export * from './getIdleWarningSeconds';
+export * from './getLaunchReadiness';
 export * from './kioskSettings';
