@@ -26,6 +26,8 @@ export const answerInputSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('signature'), strokes: z.array(strokeSchema) }),
   z.object({ kind: z.literal('consent'), isAgreed: z.boolean(), strokes: z.array(strokeSchema) }),
   z.object({ kind: z.literal('photo'), attachmentPath: attachmentPathSchema }),
+  // The respondent tried to take a photo, but the camera is missing, denied or failing.
+  z.object({ kind: z.literal('camera_unavailable') }),
 ]);
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 

@@ -23,10 +23,16 @@ export function parseAnswer(
 ): AnswerResult {
   const rules = getQuestionRules(question.type);
   const result = input === undefined ? EMPTY_ANSWER : rules.parseInput(question, input, locale);
-  if (result.status === 'empty' && question.required && isAnswerable(question)) {
+  if (result.status === 'empty' && isAnswerRequired(question, input)) {
     return rejectAnswer({ code: 'required' });
   }
   return result;
+}
+
+/** A required photo does not block a respondent who cannot take one. */
+function isAnswerRequired(question: Question, input: AnswerInput | undefined): boolean {
+  const isWaived = question.type === 'photo' && input?.kind === 'camera_unavailable';
+  return question.required && isAnswerable(question) && !isWaived;
 }
 
 /** Returns the answer as plain text, as it appears in exports. */
