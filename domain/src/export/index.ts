@@ -1,1 +1,2 @@
-export {};
+export * from './buildFileName';
+export * from './document/buildResponseHtml';
