@@ -6,7 +6,10 @@ import { shareTemporaryFile } from '../storage/shareTemporaryFile';
 import { Button, useSnackbar, type ButtonProps } from '../ui';
 import { writeResponsePdf } from './writeResponsePdf';
 
-interface SharePdfButtonProps extends Pick<ButtonProps, 'variant' | 'isProminent' | 'shouldGrow' | 'style'> {
+interface SharePdfButtonProps extends Pick<
+  ButtonProps,
+  'variant' | 'isProminent' | 'shouldGrow' | 'style'
+> {
   responseId: string;
 }
 
@@ -17,7 +20,9 @@ export function SharePdfButton({ responseId, ...buttonProps }: SharePdfButtonPro
   const { hasProAccess, runWithProAccess } = useProAccess();
   const task = useCancellableTask({
     runTask: (id: string, { signal }) =>
-      shareTemporaryFile(services, signal, (directory) => writeResponsePdf(services, id, directory)),
+      shareTemporaryFile(services, signal, (directory) =>
+        writeResponsePdf(services, id, directory),
+      ),
     onError: () => showSnackbar('Couldn’t create the PDF. Free some storage and try again.'),
   });
   return (

@@ -1,9 +1,4 @@
-import {
-  buildFileName,
-  buildResponseHtml,
-  getLocalDate,
-  getVersionName,
-} from '@form-kiosk/domain';
+import { buildFileName, buildResponseHtml, getLocalDate, getVersionName } from '@form-kiosk/domain';
 import { compact } from 'es-toolkit';
 import { getFormVersion, listFormVersions } from '../database/formVersions';
 import { getKioskSettings } from '../database/kioskSettings';

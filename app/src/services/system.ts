@@ -24,12 +24,19 @@ export interface DeviceInfo {
   getModelName(): string;
 }
 
+export interface SharedFile {
+  path: string;
+  mimeType: string;
+}
+
+export type ShareOutcome = 'shared' | 'cancelled';
+
 export interface ShareSheet {
   /**
    * `path` must be inside `FileSystem.temporaryDirectory`. On Android the receiving app may read
    * the file after the promise resolves.
    */
-  shareFile(file: { path: string; mimeType: string }): Promise<'shared' | 'cancelled'>;
+  shareFile(file: SharedFile): Promise<ShareOutcome>;
 }
 
 export interface PickedFile {

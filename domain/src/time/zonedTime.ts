@@ -17,8 +17,13 @@ export function getLocalDate(timestamp: Timestamp, utcOffsetMinutes: number): Lo
 
 /** Returns ISO 8601 with the offset, such as `2027-03-11T00:30:00+09:00`. */
 export function formatIsoDateTime(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return getLocalDateTime(timestamp, utcOffsetMinutes) + formatUtcOffset(utcOffsetMinutes);
+}
+
+/** Returns `+09:00` or `-03:30`. */
+export function formatUtcOffset(utcOffsetMinutes: number): string {
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
-  return `${getLocalDateTime(timestamp, utcOffsetMinutes)}${sign}${hours}:${minutes}`;
+  return `${sign}${hours}:${minutes}`;
 }

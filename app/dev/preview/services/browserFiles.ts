@@ -5,6 +5,7 @@ import {
   type FakeFileSystem,
   type FileNode,
 } from '../../fakes/createFakeFileSystem';
+import { resolvePrintablePath } from './createPrintPdfRenderer';
 
 export function createIndexedDbFileSystem(storageName: string): FakeFileSystem {
   const store = createStore(storageName, 'files');
@@ -19,7 +20,9 @@ export function createIndexedDbFileSystem(storageName: string): FakeFileSystem {
 /** Sharing a file downloads it. */
 export function createDownloadShareSheet(files: FakeFileSystem): ShareSheet {
   return {
-    async shareFile({ path, mimeType }) {
+    async shareFile(file) {
+      const path = resolvePrintablePath(file.path);
+      const mimeType = path === file.path ? file.mimeType : 'text/html';
       const bytes = Uint8Array.from(await files.readBytes(path));
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));

@@ -46,7 +46,8 @@ ${renderLine('source-text', sourceTitle)}${renderParagraphs('description', wordi
 
 function renderMetadata({ response, versionName }: ResponseDocument): string {
   const fields = {
-    [response.status === 'complete' ? 'Submitted' : 'Last activity']: formatSubmissionTime(response),
+    [response.status === 'complete' ? 'Submitted' : 'Last activity']:
+      formatSubmissionTime(response),
     Status: response.status === 'complete' ? 'Complete' : 'Partial, not submitted',
     Language: formatLanguageName(response.language),
     'Response ID': response.id,

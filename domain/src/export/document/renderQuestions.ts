@@ -35,7 +35,10 @@ function listEntries(document: ResponseDocument, questions: Question[]): Documen
   for (const [index, question] of questions.entries()) {
     const { condition } = question;
     const source = entries.find((entry) => entry.question.id === condition?.questionId);
-    if (!condition || (source && isConditionSatisfied(condition, source.question, source.answer?.value))) {
+    if (
+      !condition ||
+      (source && isConditionSatisfied(condition, source.question, source.answer?.value))
+    ) {
       entries.push({
         question,
         sourceQuestion: document.definition.questions[index] ?? question,
@@ -121,5 +124,7 @@ function renderConsent(
 }
 
 function renderWithSource(className: string, text: string, sourceText: string): string {
-  return renderLine(className, text) + (text === sourceText ? '' : renderLine('source-text', sourceText));
+  return (
+    renderLine(className, text) + (text === sourceText ? '' : renderLine('source-text', sourceText))
+  );
 }
