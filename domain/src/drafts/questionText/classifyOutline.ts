@@ -51,8 +51,12 @@ function addOptions(line: TextLine, optionNodes: OutlineNode[]): TextLine {
     ({ help, options: nestedOptions, fullText = '' }) =>
       help === undefined && nestedOptions.every((option) => fullText.includes(option)),
   );
+  // Above its own options, the list in `Do you commute (car, bus)?` is part of the label.
+  const { fullText = '' } = line;
+  const isListInLabel = options.length > 1 && /^[^☐○]+$/.test(fullText);
   return mergeLines(line, usedLines, {
-    options: [...line.options, ...options],
+    text: isListInLabel ? fullText : line.text,
+    options: isListInLabel ? options : [...line.options, ...options],
     hasCheckboxes: line.hasCheckboxes || optionLines[0]?.marker?.kind === 'checkbox',
   });
 }

@@ -60,6 +60,12 @@ describe('options', () => {
     expect(form.questions[0].options).toEqual(['Transit (bus, train)', 'Car']);
   });
 
+  test('keeps a list in the label of a question that has options below it', () => {
+    const form = parseLines('Do you commute (car, bus)?', '- Daily', '- Never');
+
+    expect(listContents(form)).toEqual([['Do you commute (car, bus)?', 'Daily', 'Never']]);
+  });
+
   test('reads field names as options of a question on how to make contact', () => {
     const form = parseLines('Contact me by', '- Email', '- Phone');
 
