@@ -1,6 +1,6 @@
 import type { FormResponse } from '@form-kiosk/domain';
 import { inArray } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, uniq } from 'es-toolkit';
 import { adjustCounters, deleteZeroCounters } from '../database/counters';
 import type { Queryable } from '../database/createDatabase';
 import { getFormVersion } from '../database/formVersions';
@@ -16,7 +16,7 @@ export async function deleteResponses(storage: Storage, responseIds: string[]): 
   const attachmentPaths: string[] = [];
   await storage.database.runTransaction(async (transaction) => {
     const versionIds = new Set<string>();
-    for (const pageIds of chunk(responseIds, PAGE_SIZE)) {
+    for (const pageIds of chunk(uniq(responseIds), PAGE_SIZE)) {
       const page = await listResponsesByIds(transaction, pageIds);
       await decrementCounters(transaction, page);
       await transaction.delete(responses).where(inArray(responses.id, pageIds));
