@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import {
   APP_DIRECTORY,
@@ -10,6 +11,8 @@ import {
 
 const REPOSITORY_DIRECTORY = path.dirname(APP_DIRECTORY);
 const DEVELOPMENT_SOURCE_PATTERN = /^(app|domain)\/(dev\/|test\/|.*\.test\.tsx?$)/;
+/** Metro's default is a single worker on two cores. */
+const WORKER_COUNT = Math.min(availableParallelism(), 4);
 const HERMESC_PATH_BY_HOST_PLATFORM = {
   darwin: 'hermesc/osx-bin/hermesc',
   linux: 'hermesc/linux64-bin/hermesc',
@@ -24,6 +27,7 @@ function createBundle(platform, bundlePath) {
     '--dev=false',
     // Xcode and Gradle also leave minification to hermesc.
     '--minify=false',
+    `--max-workers=${WORKER_COUNT}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -14,8 +14,13 @@ export function resolvePackageFile(packageName, relativePath) {
 /** Returns the command's standard output. */
 export function runReactNativeCli(commandArguments) {
   const cliPath = resolvePackageFile('@react-native-community/cli', 'build/bin.js');
-  return execFileSync(process.execPath, [cliPath, ...commandArguments], {
+  const { status, stdout } = spawnSync(process.execPath, [cliPath, ...commandArguments], {
     cwd: APP_DIRECTORY,
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    throw new Error(`React Native CLI failed: command=${commandArguments[0]}, status=${status}`);
+  }
+  return stdout;
 }
