@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The worklets plugin must be last.
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`, which React Native's preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
 };
