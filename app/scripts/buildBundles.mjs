@@ -28,14 +28,17 @@ function createBundle(platform, bundlePath) {
     // Xcode and Gradle also leave minification to hermesc.
     '--minify=false',
     `--max-workers=${WORKER_COUNT}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
 
 function assertOnlyReleaseSources(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const developmentSources = sources
+  // Metro writes an index source map with one section per module.
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const developmentSources = sections
+    .flatMap((section) => section.map.sources)
     .map((source) => path.relative(REPOSITORY_DIRECTORY, source).replaceAll(path.sep, '/'))
     .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
