@@ -10,6 +10,7 @@ export interface TileColors {
 
 export interface KioskTheme extends TileColors {
   name: string;
+  isDark: boolean;
   background: string;
   surface: string;
   text: string;
@@ -27,6 +28,7 @@ export interface KioskTheme extends TileColors {
 export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   pine: {
     name: 'Pine',
+    isDark: false,
     background: '#EFF7F3',
     surface: '#FFFFFF',
     text: '#0A2A22',
@@ -44,6 +46,7 @@ export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   },
   harbor: {
     name: 'Harbor',
+    isDark: false,
     background: '#EEF4FE',
     surface: '#FFFFFF',
     text: '#0C1F45',
@@ -61,6 +64,7 @@ export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   },
   marigold: {
     name: 'Marigold',
+    isDark: false,
     background: '#FFD862',
     surface: '#FFF3CC',
     text: '#241B02',
@@ -78,6 +82,7 @@ export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   },
   rose: {
     name: 'Rose',
+    isDark: false,
     background: '#FEF0F3',
     surface: '#FFFFFF',
     text: '#3D0A1D',
@@ -95,6 +100,7 @@ export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   },
   midnight: {
     name: 'Midnight',
+    isDark: true,
     background: '#0B1628',
     surface: '#182841',
     text: '#F2F6FC',
@@ -112,6 +118,7 @@ export const KIOSK_THEMES: Record<KioskThemeName, KioskTheme> = {
   },
   contrast: {
     name: 'Contrast',
+    isDark: true,
     background: '#000000',
     surface: '#141414',
     text: '#FFFFFF',
