@@ -14,6 +14,8 @@ export type KioskThemeName = (typeof KIOSK_THEME_NAMES)[number];
 
 export const IDLE_RESET_SECONDS = { min: 30, max: 600 } as const;
 export const THANK_YOU_SECONDS = { min: 3, max: 30 } as const;
+export const MAX_BUSINESS_NAME_LENGTH = 60;
+export const MAX_KIOSK_MESSAGE_LENGTH = 200;
 
 /** Per-form settings that apply without Publish. The PIN is stored separately. */
 export const kioskSettingsSchema = z.object({
