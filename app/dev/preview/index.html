@@ -21,6 +21,10 @@
       textarea {
         outline: none;
       }
+      /* On a device, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Without this, the browser scrolls instead of dragging. */
       [data-testid='drag-handle'] {
         touch-action: none;

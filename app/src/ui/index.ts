@@ -32,6 +32,7 @@ export * from './layout/ListSection';
 export * from './layout/Screen';
 export * from './layout/ScreenContent';
 export * from './layout/ScrollArea';
+export * from './layout/useFocusedInputScroll';
 export * from './layout/useLayout';
 export * from './overlays/ConfirmDialog';
 export * from './overlays/Dialog';

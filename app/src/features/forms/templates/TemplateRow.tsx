@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Button, createThemedStyles, formatCount, Icon, radii, spacing, Text } from '../../../ui';
 import { TemplateButton } from './TemplateButton';
-import { TEMPLATE_CATALOG } from './templateCatalog';
+import { TEMPLATE_CATALOG } from '../../../templates/templateCatalog';
 
 const FEATURED_TEMPLATE_COUNT = 5;
 

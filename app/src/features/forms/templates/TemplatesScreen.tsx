@@ -16,7 +16,7 @@ import {
 } from '../../../ui';
 import { CardGrid } from '../CardGrid';
 import { TemplateButton } from './TemplateButton';
-import { TEMPLATE_CATALOG, type CatalogEntry } from './templateCatalog';
+import { TEMPLATE_CATALOG, type CatalogEntry } from '../../../templates/templateCatalog';
 
 export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import { FORM_TEMPLATES, type FormTemplate, type KioskThemeName } from '@form-kiosk/domain';
-import type { IconName } from '../../../ui';
+import type { IconName } from '../ui';
 
 export interface CatalogEntry extends FormTemplate {
   icon: IconName;
