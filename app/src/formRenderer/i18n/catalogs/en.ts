@@ -1,0 +1,92 @@
+/**
+ * Keys in snake case are validation errors. A key with a plural suffix, such as `_one`, overrides
+ * its base key for that plural category.
+ */
+export const en = {
+  start: 'Tap to start',
+  language: 'Language',
+  next: 'Next',
+  back: 'Back',
+  submit: 'Submit',
+  retry: 'Try again',
+  progress: 'Progress',
+  position: '{{position}} of {{total}}',
+
+  optional: 'Optional.',
+  singleChoiceHint: 'Choose one.',
+  multiChoiceHint: 'Choose all that apply.',
+  ratingHint: 'Tap a star.',
+  npsHint: 'Tap a number from 0 to 10.',
+  dateHint: 'For example, {{example}}.',
+  clear: 'Clear',
+  clearAnswer: 'Clear answer',
+  clearText: 'Clear text',
+  delete: 'Delete',
+  yes: 'Yes',
+  no: 'No',
+  other: 'Other',
+  otherText: 'Your answer',
+  filterOptions: 'Search options',
+  noMatchingOptions: 'Nothing matches. Try fewer letters.',
+  day: 'Day',
+  month: 'Month',
+  year: 'Year',
+  agree: 'I have read this and agree',
+  signature: 'Your signature',
+  signatureHint: 'Sign with your finger',
+
+  photo: 'Your photo',
+  openCamera: 'Open camera',
+  takePhoto: 'Take photo',
+  retakePhoto: 'Retake',
+  removePhoto: 'Remove',
+  choosePhoto: 'Choose from library',
+  switchCamera: 'Switch camera',
+  closeCamera: 'Close camera',
+  cameraDenied: 'Camera access is turned off',
+  cameraMissing: 'This device has no camera',
+  photoFailed: 'The photo couldn’t be added',
+  skipPhotoHint: 'You can continue without a photo.',
+
+  thankYou: 'Thank you!',
+  thankYouMessage: 'We appreciate your time.',
+  restartCountdown: 'seconds to restart',
+  restartCountdown_one: 'second to restart',
+  nextPerson: 'Next person',
+
+  idleTitle: 'Are you still there?',
+  idleMessage: 'To keep your answers private, this form starts over in {{count}} seconds.',
+  idleMessage_one: 'To keep your answers private, this form starts over in {{count}} second.',
+  idleContinue: 'I’m still here',
+  startOver: 'Start over',
+  saveFailed: 'Your answers couldn’t be saved. They’re still here, so please try again.',
+  askStaffTitle: 'Please ask a member of staff',
+  askStaffMessage: 'This form can’t take answers right now.',
+
+  required: 'Enter an answer to continue',
+  text_too_short: 'Enter at least {{count}} characters',
+  text_too_long: 'Use {{count}} characters or fewer',
+  text_too_long_one: 'Use only {{count}} character',
+  pattern_mismatch: 'Check the format of your answer',
+  invalid_email: 'Enter a full address, like name@example.com',
+  invalid_phone: 'Enter a phone number with 7 to 15 digits',
+  invalid_number: 'Enter a number, like 12 or {{example}}',
+  ambiguous_number: 'Leave out the thousands separator: write 1250 or {{example}}',
+  number_too_small: 'Enter {{limit}} or more',
+  number_too_large: 'Enter {{limit}} or less',
+  date_required: 'Enter a date to continue',
+  invalid_date: 'Enter a real date, like {{example}}',
+  date_too_early: 'Enter {{limit}} or a later date',
+  date_too_late: 'Enter {{limit}} or an earlier date',
+  invalid_selection: 'Choose an answer to continue',
+  other_text_required: 'Type your answer for “Other”',
+  agreement_required: 'Tick the box to agree',
+  signature_required: 'Sign in the box to continue',
+  photo_required: 'Add a photo to continue',
+};
+
+type PluralKey = `${string}_${'one' | 'two' | 'few' | 'many'}`;
+
+export type MessageKey = Exclude<keyof typeof en, PluralKey>;
+
+export type Catalog = Record<MessageKey | PluralKey, string>;

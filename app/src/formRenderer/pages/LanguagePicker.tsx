@@ -1,0 +1,68 @@
+import { LANGUAGES, type LanguageCode } from '@form-kiosk/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radii, spacing } from '../../ui';
+import { KioskIcon } from '../controls/KioskIcon';
+import { KioskText } from '../controls/KioskText';
+import { KioskTouchable } from '../controls/KioskTouchable';
+import { useFieldBoxStyles } from '../controls/useFieldBoxStyles';
+import { createRendererStyles, useRenderer } from '../RendererContext';
+
+const CHECK_SIZE = 20;
+
+interface LanguagePickerProps {
+  languages: LanguageCode[];
+  onSelect(language: LanguageCode): void;
+}
+
+export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): ReactNode {
+  const { language: selectedLanguage, translate } = useRenderer();
+  const boxStyles = useFieldBoxStyles();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={translate('language')} style={styles.picker}>
+      {languages.map((language) => {
+        const isSelected = language === selectedLanguage;
+        return (
+          <KioskTouchable
+            key={language}
+            role="radio"
+            label={LANGUAGES[language].nativeName}
+            aria-checked={isSelected}
+            accessibilityLanguage={language}
+            hasHaptic
+            onPress={() => onSelect(language)}
+            style={[styles.chip, isSelected && [styles.selectedChip, boxStyles.focused]]}
+          >
+            {isSelected && <KioskIcon name="check" color="accent" size={CHECK_SIZE} />}
+            <KioskText variant="caption">{LANGUAGES[language].nativeName}</KioskText>
+          </KioskTouchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createRendererStyles(({ theme, metrics, isTablet }) => {
+  const padding = isTablet ? 28 : spacing.lg;
+  return {
+    picker: { flexDirection: 'row', flexWrap: 'wrap', gap: isTablet ? spacing.sm : spacing.xs },
+    chip: {
+      minHeight: metrics.touchTarget,
+      flexGrow: isTablet ? 0 : 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xxs,
+      paddingHorizontal: padding,
+      borderWidth: metrics.borderWidth,
+      borderColor: theme.border,
+      borderRadius: radii.pill,
+    },
+    // The check takes its width from the padding, so that a selection moves no other chip.
+    selectedChip: {
+      paddingHorizontal: padding - (CHECK_SIZE + spacing.xxs) / 2,
+      backgroundColor: theme.surface,
+    },
+  };
+});

@@ -1,0 +1,56 @@
+import { countCodePoints } from '@form-kiosk/domain';
+import { clamp } from 'es-toolkit';
+import { useContext, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { AccessibilityInfo, type Text } from 'react-native';
+import { motion } from '../../ui';
+import { KioskText } from '../controls/KioskText';
+import { FormHostContext } from '../FormHostContext';
+import { useRenderer } from '../RendererContext';
+
+const LONG_TEXT_LENGTHS = { display: 48, question: 80 };
+const LONG_TEXT_SCALE = 0.7;
+const MIN_SCALE = 0.55;
+/** The average advance of a Young Serif letter, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.6;
+/** Latin, Greek and Cyrillic words. */
+const WORD = /[A-Za-z\u00C0-\u024F\u0370-\u0481]+/g;
+
+interface PageHeadingProps {
+  text: string;
+  variant: 'display' | 'question';
+  isCentered?: boolean;
+}
+
+/** The heading of a page. It takes the screen reader's focus after the page transition. */
+export function PageHeading({ text, variant, isCentered }: PageHeadingProps): ReactNode {
+  const { metrics, viewport, layout } = useRenderer();
+  const { shouldFocusHeading } = useContext(FormHostContext);
+  const headingRef = useRef<ComponentRef<typeof Text>>(null);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      if (shouldFocusHeading && headingRef.current !== null) {
+        AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+      }
+    }, motion.pageMilliseconds);
+    return () => clearTimeout(timeout);
+  }, [shouldFocusHeading]);
+
+  // The size also shrinks until the longest word fits on a line, so that no word is split.
+  const wordLengths = text.match(WORD)?.map((word) => word.length) ?? [1];
+  const wordWidth = Math.max(...wordLengths) * metrics.typeScale[variant][0] * LETTER_WIDTH_RATIO;
+  const maxScale = countCodePoints(text) > LONG_TEXT_LENGTHS[variant] ? LONG_TEXT_SCALE : 1;
+  const scale = clamp((viewport.width - 2 * layout.gutter) / wordWidth, MIN_SCALE, maxScale);
+
+  return (
+    <KioskText
+      ref={headingRef}
+      variant={variant}
+      headingLevel={1}
+      scale={scale}
+      isCentered={isCentered}
+    >
+      {text}
+    </KioskText>
+  );
+}

@@ -1,0 +1,100 @@
+import { listFormLanguages, translateText, type KioskSettings } from '@form-kiosk/domain';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { spacing, Tiles } from '../../ui';
+import { KioskButton } from '../controls/KioskButton';
+import { KioskText } from '../controls/KioskText';
+import { createRendererStyles, useRenderer } from '../RendererContext';
+import type { AnswerSession } from '../session/AnswerSession';
+import { BottomTiles } from './BottomTiles';
+import { Brand } from './Brand';
+import { LanguagePicker } from './LanguagePicker';
+import { PageHeading } from './PageHeading';
+import { PageScrollArea } from './PageScrollArea';
+import { PageTransition } from './PageTransition';
+import { buildTileColumns } from './tilePatterns';
+
+interface WelcomePageProps {
+  session: AnswerSession;
+  settings: KioskSettings;
+}
+
+export function WelcomePage({ session, settings }: WelcomePageProps): ReactNode {
+  const { theme, viewport, language, isTablet, isLandscape, translate } = useRenderer();
+  const styles = useStyles();
+  const { definition, lastMove } = useSnapshot(session.state);
+  const languages = listFormLanguages(definition);
+  const message = translateText(
+    settings.translations[language],
+    'welcomeText',
+    settings.welcomeText,
+  ).trim();
+  // Without a message the title is the heading, and the brand does not repeat it.
+  const hasBrand =
+    message !== '' || settings.businessName.trim() !== '' || settings.logoPath !== null;
+  const tileColumns = buildTileColumns(theme);
+
+  return (
+    <PageTransition move={lastMove} style={styles.page}>
+      <PageScrollArea style={styles.scrollArea} contentContainerStyle={styles.content}>
+        <View>
+          {hasBrand && (
+            <Brand settings={settings} title={definition.title} isProminent={isTablet} />
+          )}
+        </View>
+        <View style={styles.introduction}>
+          <PageHeading variant="display" text={message || definition.title} />
+          {definition.description.trim() !== '' && (
+            <KioskText variant="help" color="textMuted">
+              {definition.description}
+            </KioskText>
+          )}
+          <KioskButton
+            label={translate('start')}
+            trailingIcon="arrow-right"
+            isProminent={isTablet}
+            onPress={() => session.start()}
+            style={styles.startButton}
+          />
+        </View>
+        <View>
+          {languages.length > 1 && (
+            <LanguagePicker languages={languages} onSelect={(code) => session.setLanguage(code)} />
+          )}
+        </View>
+      </PageScrollArea>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        testID="welcome-tiles"
+        onPress={() => session.start()}
+      >
+        {isLandscape ? (
+          <Tiles rows={tileColumns} tileSize={Math.ceil(viewport.height / tileColumns.length)} />
+        ) : (
+          <BottomTiles />
+        )}
+      </Pressable>
+    </PageTransition>
+  );
+}
+
+const useStyles = createRendererStyles(({ insets, isTablet, isLandscape }) => ({
+  page: { flex: 1, flexDirection: isLandscape ? 'row' : 'column', overflow: 'hidden' },
+  scrollArea: {
+    flex: 1,
+    marginTop: insets.top,
+    marginStart: Math.max(insets.left, insets.right),
+    marginBottom: isLandscape ? insets.bottom : 0,
+  },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingVertical: isTablet ? spacing.xxl : spacing.lg,
+    paddingEnd: isTablet ? spacing.section : spacing.xl,
+  },
+  introduction: { gap: isTablet ? spacing.lg : spacing.sm },
+  startButton: { alignSelf: isTablet ? 'flex-start' : 'stretch', marginTop: spacing.sm },
+}));
