@@ -3,10 +3,27 @@ import {
   listCounterKeys,
   type FormResponse,
   type Question,
+  type ResponseFilter,
 } from '@form-kiosk/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from './createDatabase';
-import { questionCounts, responseCounts } from './schema';
+import { formVersions, questionCounts, responseCounts } from './schema';
+
+type CounterTable = typeof responseCounts | typeof questionCounts;
+
+/** Selects the counters of the responses that `filter` selects. */
+export function buildCounterCondition(table: CounterTable, filter: ResponseFilter): SQL | undefined {
+  const { formId, versionId, startDate, endDate } = filter;
+  const versionCondition = and(
+    eq(formVersions.formId, formId),
+    versionId === undefined ? undefined : eq(formVersions.id, versionId),
+  );
+  return and(
+    sql`${table.versionId} in (select ${formVersions.id} from ${formVersions} where ${versionCondition})`,
+    startDate === undefined ? undefined : gte(table.localDate, startDate),
+    endDate === undefined ? undefined : lte(table.localDate, endDate),
+  );
+}
 
 /** Adds `delta` to every counter to which `response` contributes. */
 export async function adjustCounters(

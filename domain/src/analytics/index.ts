@@ -1,1 +1,5 @@
-export {};
+export * from './buildDropOffSteps';
+export * from './buildTimeline';
+export * from './counts';
+export * from './listQuestionStatistics';
+export * from './scores';

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { useResponseCounts } from '../../responseFilters/useResponseCounts';
+import { AppBar, formatCount, Screen, spacing, StateView, Text, useLayout } from '../../ui';
+import { ResponseBrowser } from './ResponseBrowser';
+import { ResponsesMenu } from './ResponsesMenu';
+
+/** The responses behind one bar of a chart. */
+export function MatchingResponsesScreen({
+  navigation,
+  route,
+}: ScreenProps<'MatchingResponses'>): ReactNode {
+  const { query, chartTitle, barLabel } = route.params;
+  const { isShort } = useLayout();
+  const counts = useResponseCounts(query).data;
+  const lineCount = isShort ? 1 : 2;
+  return (
+    <Screen>
+      <AppBar
+        title={counts === undefined ? 'Responses' : formatCount(counts.totalCount, 'response')}
+        onBack={navigation.goBack}
+        actions={counts?.totalCount !== 0 && <ResponsesMenu query={query} isFiltered />}
+      />
+      <ResponseBrowser
+        query={query}
+        header={
+          <View style={styles.header}>
+            <Text color="onSurfaceVariant" numberOfLines={lineCount}>
+              {chartTitle}
+            </Text>
+            <Text variant="headlineSmall" headingLevel={2} numberOfLines={lineCount}>
+              {barLabel}
+            </Text>
+          </View>
+        }
+        emptyView={
+          <StateView
+            kind="empty"
+            title="No responses left"
+            message="The responses behind this bar have been deleted."
+            action={{ label: 'Back to analytics', onPress: navigation.goBack }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 2, paddingTop: spacing.xxs } });

@@ -1,0 +1,55 @@
+import { SIGNATURE_ASPECT_RATIO } from '@form-kiosk/domain';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useAttachmentUri } from '../../storage/useAttachmentUri';
+import { createThemedStyles, lightColors, Notice, radii } from '../../ui';
+import { PhotoThumbnail } from './PhotoThumbnail';
+
+interface AttachmentImageProps {
+  kind: 'signature' | 'photo';
+  attachmentPath: string | null;
+}
+
+export function AttachmentImage({ kind, attachmentPath }: AttachmentImageProps): ReactNode {
+  const styles = useStyles();
+  const { data: uri, isError, refetch } = useAttachmentUri(attachmentPath);
+  if (attachmentPath === null) {
+    return null;
+  }
+  if (isError) {
+    const retryAction = { label: 'Try again', onPress: () => void refetch() };
+    return <Notice tone="error" title={`Couldn’t load this ${kind}`} actions={[retryAction]} />;
+  }
+  return (
+    <View style={[styles.frame, styles[kind]]}>
+      {uri !== undefined && kind === 'photo' && <PhotoThumbnail uri={uri} />}
+      {uri !== undefined && kind === 'signature' && (
+        <Image
+          accessible
+          role="img"
+          aria-label="Signature"
+          source={{ uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    width: '100%',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: radii.control,
+  },
+  // The stored PNG is dark ink on white in both themes.
+  signature: {
+    maxWidth: 240,
+    aspectRatio: SIGNATURE_ASPECT_RATIO,
+    backgroundColor: lightColors.surface,
+  },
+  photo: { maxWidth: 360, aspectRatio: 4 / 3, backgroundColor: colors.surfaceVariant },
+}));
