@@ -28,8 +28,8 @@ export class ResponsesPage extends BasePage {
     await this.getControl('Search answers', 'searchbox').fill(text);
   }
 
-  async swipeRow(text) {
-    const start = await getCenter(this.getRows(text));
+  async swipeRow(text = '') {
+    const start = await getCenter(this.getRows(text).first());
     await dragTouch(this.page, [start, { x: start.x - SWIPE_DISTANCE, y: start.y }]);
   }
 

@@ -1,6 +1,11 @@
 export * from './buildResponse';
-export * from './buildSearchText';
+export { buildSearchText } from './buildSearchText';
+export * from './findSearchMatch';
 export * from './listCounterKeys';
+export * from './listResponseEntries';
+export * from './parseSearchTerms';
 export * from './pendingResponse';
 export * from './response';
 export * from './responseFilter';
+export * from './responseQuery';
+export * from './summarizeResponse';
