@@ -34,7 +34,13 @@ const QUESTIONS = [
   { id: 'stars', type: 'rating', label: 'Overall', ratingMax: 10 },
   { id: 'score', type: 'nps', label: 'Would you recommend us?' },
   { id: 'intro', type: 'statement', label: 'Before you sign', body: buildText(84) },
-  { id: 'rules', type: 'consent', label: 'Site rules', body: buildText(2000), requiresSignature: true },
+  {
+    id: 'rules',
+    type: 'consent',
+    label: 'Site rules',
+    body: buildText(2000),
+    requiresSignature: true,
+  },
   { id: 'badge', type: 'photo', label: 'Badge photo' },
   { id: 'host', type: 'signature', label: 'Host’s signature' },
 ].map(buildQuestion);
@@ -63,10 +69,18 @@ export function buildExtremeForm() {
     const values = buildValues(index);
     if (index % 5 === 2) {
       const { id } = QUESTIONS[1 + (index % 4)];
-      return { submittedAt, status: 'partial', dropOffQuestionId: id, values: { name: values.name } };
+      return {
+        submittedAt,
+        status: 'partial',
+        dropOffQuestionId: id,
+        values: { name: values.name },
+      };
     }
     const attachments = index === 0 ? { rules: true, badge: true, host: true } : {};
     return { submittedAt, values: { ...values, ...attachments } };
   });
-  return { definition: buildDefinition({ title: buildText(120), questions: QUESTIONS }), responses };
+  return {
+    definition: buildDefinition({ title: buildText(120), questions: QUESTIONS }),
+    responses,
+  };
 }

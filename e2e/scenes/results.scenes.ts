@@ -80,7 +80,9 @@ test('empty, single response, loading, failed and locked', async ({ page }) => {
   const forms = new FormsPage(page);
   const definition = buildDefinition({ title: 'Lobby' });
   const emptyForm = { definition: buildDefinition({ title: 'Event check-in' }) };
-  await openApp(page, { forms: [emptyForm, { definition, responses: [{ values: { name: 'Ada' } }] }] });
+  await openApp(page, {
+    forms: [emptyForm, { definition, responses: [{ values: { name: 'Ada' } }] }],
+  });
   await forms.openForm('Event check-in', 'Responses');
   await forms.getText('No responses yet').waitFor();
   await captureScene(page, 'responses-empty');

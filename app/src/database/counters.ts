@@ -12,7 +12,10 @@ import { formVersions, questionCounts, responseCounts } from './schema';
 type CounterTable = typeof responseCounts | typeof questionCounts;
 
 /** Selects the counters of the responses that `filter` selects. */
-export function buildCounterCondition(table: CounterTable, filter: ResponseFilter): SQL | undefined {
+export function buildCounterCondition(
+  table: CounterTable,
+  filter: ResponseFilter,
+): SQL | undefined {
   const { formId, versionId, startDate, endDate } = filter;
   const versionCondition = and(
     eq(formVersions.formId, formId),

@@ -1,8 +1,4 @@
-import {
-  type FormResponse,
-  type LocalDate,
-  type ResponseQuery,
-} from '@form-kiosk/domain';
+import { type FormResponse, type LocalDate, type ResponseQuery } from '@form-kiosk/domain';
 import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { buildQueryCondition, buildSelectionCondition } from './buildQueryCondition';
 import { buildCounterCondition } from './counters';

@@ -10,6 +10,7 @@ import { ExportScreen } from '../features/export/ExportScreen';
 import { TemplatesScreen } from '../features/forms/templates/TemplatesScreen';
 import { KioskLaunchProvider } from '../features/kiosk/KioskLaunchProvider';
 import { PreviewScreen } from '../features/preview/PreviewScreen';
+import { MatchingResponsesScreen } from '../features/responses/MatchingResponsesScreen';
 import { ResponseDetailScreen } from '../features/responses/ResponseDetailScreen';
 import { FillInScreen } from '../features/staffMode/FillInScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
@@ -36,6 +37,7 @@ export function AdminNavigator(): ReactNode {
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="FillIn" component={FillInScreen} />
           <Stack.Screen name="ResponseDetail" component={ResponseDetailScreen} />
+          <Stack.Screen name="MatchingResponses" component={MatchingResponsesScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

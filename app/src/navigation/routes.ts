@@ -1,4 +1,4 @@
-import type { FormDefinition, ResponseFilter } from '@form-kiosk/domain';
+import type { FormDefinition, ResponseFilter, ResponseQuery } from '@form-kiosk/domain';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -11,12 +11,19 @@ export type RouteParams = {
   Forms: undefined;
   Templates: undefined;
   /** A new form has a fresh `formId` and an `initialDefinition`. It has no row until it is saved. */
-  Form: { formId: string; segment?: FormSegment; initialDefinition?: FormDefinition };
+  Form: {
+    formId: string;
+    segment?: FormSegment;
+    initialDefinition?: FormDefinition;
+    filter?: ResponseFilter;
+  };
   AiDraft: undefined;
   BuildFromText: { text?: string } | undefined;
   Preview: { formId: string; definition: FormDefinition };
   FillIn: { formId: string };
-  ResponseDetail: { responseId: string };
+  /** `query` is the list through which Previous and Next step. It defaults to the whole form. */
+  ResponseDetail: { responseId: string; query?: ResponseQuery };
+  MatchingResponses: { query: ResponseQuery; chartTitle: string; barLabel: string };
   Export: ResponseFilter;
   Settings: undefined;
   Paywall: undefined;

@@ -27,7 +27,9 @@ export function TotalsBand({ totals, children }: TotalsBandProps): ReactNode {
   return (
     <>
       {!isExpanded && (
-        <View style={[styles.filters, { marginHorizontal: gutter }, isShort && styles.shortFilters]}>
+        <View
+          style={[styles.filters, { marginHorizontal: gutter }, isShort && styles.shortFilters]}
+        >
           {children}
         </View>
       )}
@@ -37,7 +39,12 @@ export function TotalsBand({ totals, children }: TotalsBandProps): ReactNode {
           <View style={styles.divider} />
           <View style={[styles.growing, styles.compactCounts]}>
             {counts.map((count) => (
-              <Total key={count.label} {...count} variant="titleMedium" style={styles.inlineTotal} />
+              <Total
+                key={count.label}
+                {...count}
+                variant="titleMedium"
+                style={styles.inlineTotal}
+              />
             ))}
           </View>
         </View>
@@ -45,7 +52,11 @@ export function TotalsBand({ totals, children }: TotalsBandProps): ReactNode {
         <View style={[styles.band, { paddingHorizontal: gutter, columnGap: gutter }]}>
           {counts.map(({ label, value }) => (
             <Fragment key={label}>
-              <Total label={label} value={value} style={isExpanded ? styles.padded : styles.growing} />
+              <Total
+                label={label}
+                value={value}
+                style={isExpanded ? styles.padded : styles.growing}
+              />
               <View style={styles.divider} />
             </Fragment>
           ))}

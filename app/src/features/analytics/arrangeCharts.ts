@@ -14,9 +14,11 @@ const DROP_OFF: Chart = { key: 'dropOff', kind: 'dropOff' };
 /** Returns rows of one or two charts. Questions that are not counted by value share one chart. */
 export function arrangeCharts(questions: QuestionStatistics[], breakpoint: Breakpoint): Chart[][] {
   const [categorical, others] = partition(questions, ({ categories }) => categories.length > 0);
-  const charts = categorical.map(
-    (statistics): Chart => ({ key: statistics.key, kind: 'question', statistics }),
-  );
+  const charts = categorical.map((statistics): Chart => ({
+    key: statistics.key,
+    kind: 'question',
+    statistics,
+  }));
   if (others.length > 0) {
     charts.push({ key: 'answerCounts', kind: 'answerCounts', questions: others });
   }

@@ -6,7 +6,15 @@ import { listFormVersions } from '../../database/formVersions';
 import { findResponse } from '../../database/responses';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
-import { ActionBar, AppBar, createThemedStyles, QueryView, Screen, ScreenContent, StateView } from '../../ui';
+import {
+  ActionBar,
+  AppBar,
+  createThemedStyles,
+  QueryView,
+  Screen,
+  ScreenContent,
+  StateView,
+} from '../../ui';
 import { DeleteResponsesDialog } from './DeleteResponsesDialog';
 import { AnswerList } from './detail/AnswerList';
 import { ResponseActions } from './detail/ResponseActions';
@@ -89,7 +97,10 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
           <ResponseOrigin response={response} versionLabel={version.label} />
         </ScreenContent>
         <ActionBar>
-          <ResponseActions responseId={response.id} onDelete={() => setIdsToDelete([response.id])} />
+          <ResponseActions
+            responseId={response.id}
+            onDelete={() => setIdsToDelete([response.id])}
+          />
         </ActionBar>
       </View>
       <DeleteResponsesDialog

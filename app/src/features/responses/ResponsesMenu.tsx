@@ -51,7 +51,10 @@ export function ResponsesMenu({ query, isFiltered }: ResponsesMenuProps): ReactN
   return (
     <>
       <MenuButton label="More actions" items={items} />
-      <DeleteResponsesDialog responseIds={idsToDelete} onDismiss={() => setIdsToDelete(undefined)} />
+      <DeleteResponsesDialog
+        responseIds={idsToDelete}
+        onDismiss={() => setIdsToDelete(undefined)}
+      />
     </>
   );
 }

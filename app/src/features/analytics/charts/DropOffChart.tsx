@@ -18,8 +18,13 @@ export function DropOffChart({ analytics }: { analytics: Analytics }): ReactNode
   const stepsWithDropOff = steps.filter((step) => step.dropOffCount > 0);
   const worstStep = maxBy(stepsWithDropOff, (step) => step.dropOffCount);
   const isCollapsible = steps.length > COLLAPSED_ROW_COUNT;
-  const mainSteps = orderBy(stepsWithDropOff, ['dropOffCount'], ['desc']).slice(0, COLLAPSED_ROW_COUNT);
-  const visibleSteps = steps.filter((step) => !isCollapsible || isExpanded || mainSteps.includes(step));
+  const mainSteps = orderBy(stepsWithDropOff, ['dropOffCount'], ['desc']).slice(
+    0,
+    COLLAPSED_ROW_COUNT,
+  );
+  const visibleSteps = steps.filter(
+    (step) => !isCollapsible || isExpanded || mainSteps.includes(step),
+  );
 
   function openDropOffs({ question }: DropOffStep): void {
     const versionIds = versions.map(({ id }) => id);

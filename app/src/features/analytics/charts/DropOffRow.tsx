@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, formatNumber, Icon, radii, spacing, Text, useLayout } from '../../../ui';
+import {
+  createThemedStyles,
+  formatNumber,
+  Icon,
+  radii,
+  spacing,
+  Text,
+  useLayout,
+} from '../../../ui';
 import { Bar } from '../marks/Bar';
 import { BarButton } from '../marks/BarButton';
 import { useCountStyle } from '../marks/useCountStyle';
@@ -52,7 +60,11 @@ export function DropOffRow(props: DropOffRowProps): ReactNode {
             <Text color="onSurfaceVariant">{questionNumber ?? '–'}</Text>
           )}
         </View>
-        <Text variant={isWorst ? 'titleSmall' : 'bodyMedium'} numberOfLines={2} style={styles.label}>
+        <Text
+          variant={isWorst ? 'titleSmall' : 'bodyMedium'}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {label}
         </Text>
         {!isCompact && bar}

@@ -20,14 +20,12 @@ export function NpsChart({ statistics, onSelect }: CategoryChartProps): ReactNod
     key: group.name,
     label: `${group.name} (${group.minScore}–${group.maxScore})`,
   }));
-  const columns = categories.map(
-    ({ key, count }): Column => ({
-      key,
-      segments: [{ count, tone: getMarkTone(count, categories) }],
-      axisLabel: key,
-      onPress: () => onSelect(`${key} out of 10`, [key]),
-    }),
-  );
+  const columns = categories.map(({ key, count }): Column => ({
+    key,
+    segments: [{ count, tone: getMarkTone(count, categories) }],
+    axisLabel: key,
+    onPress: () => onSelect(`${key} out of 10`, [key]),
+  }));
 
   return (
     <>

@@ -28,7 +28,8 @@ export function QuestionChart({ analytics, statistics }: QuestionChartProps): Re
   const { question, versionIds, answerCount } = statistics;
   const { id: questionId, type, label } = question;
   const drillDown = useDrillDown(analytics.filter, label);
-  const { Chart, buildSummary } = CHART_KINDS[type === 'rating' || type === 'nps' ? type : 'choice'];
+  const { Chart, buildSummary } =
+    CHART_KINDS[type === 'rating' || type === 'nps' ? type : 'choice'];
   const subtitle = compact([
     QUESTION_TYPE_LABELS[type].name,
     formatCount(answerCount, 'answer'),

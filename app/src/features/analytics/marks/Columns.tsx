@@ -54,7 +54,12 @@ export function Columns({ columns, maxCount }: ColumnsProps): ReactNode {
               {visibleSegments.map(({ count, tone }, index) => (
                 <View
                   key={tone}
-                  style={[styles.segment, markStyles[tone], index === 0 && styles.top, { flex: count }]}
+                  style={[
+                    styles.segment,
+                    markStyles[tone],
+                    index === 0 && styles.top,
+                    { flex: count },
+                  ]}
                 />
               ))}
             </Animated.View>

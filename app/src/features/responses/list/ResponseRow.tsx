@@ -56,10 +56,20 @@ export function ResponseRow(props: ResponseRowProps): ReactNode {
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.leading}>
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.leading}
+          >
             <HighlightedText text={subtitle} searchTerms={searchTerms} />
           </Text>
-          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.trailing}>
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.trailing}
+          >
             {isComplete ? `${statusLabel} · ${versionLabel}` : versionLabel}
           </Text>
         </View>
