@@ -16,28 +16,51 @@ export function getQuestionNumber({ questions }: FormDefinition, questionId: str
   return questions.findIndex(({ id }) => id === questionId) + 1;
 }
 
-export function insertQuestion(
+/**
+ * Inserts `question` after `previousQuestionId`, or at the end. Without a section title of its
+ * own, it joins the section of the question above it.
+ */
+export function addQuestion(
   definition: FormDefinition,
-  index: number,
   question: Question,
+  previousQuestionId?: string,
 ): FormDefinition {
-  return { ...definition, questions: insertItem(definition.questions, index, question) };
+  const { questions } = definition;
+  const previous = findQuestion(definition, previousQuestionId) ?? questions.at(-1);
+  const index = previous === undefined ? 0 : questions.indexOf(previous) + 1;
+  const sectionTitle = question.sectionTitle ?? previous?.sectionTitle;
+  return { ...definition, questions: insertItem(questions, index, { ...question, sectionTitle }) };
 }
 
-/** Every other question keeps its object identity. */
-export function updateQuestion(
-  definition: FormDefinition,
-  questionId: string,
-  update: (question: Question) => Question,
-): FormDefinition {
+/** Replaces the question with the id of `edited`. The others keep their object identity. */
+export function updateQuestion(definition: FormDefinition, edited: Question): FormDefinition {
   const questions = definition.questions.map((question) =>
-    question.id === questionId ? update(question) : question,
+    question.id === edited.id ? edited : question,
+  );
+  return { ...definition, questions };
+}
+
+/** Undoes a deletion or a move: the question regains its index and its section in `previous`. */
+export function restoreQuestion(
+  definition: FormDefinition,
+  previous: FormDefinition,
+  questionId: string,
+): FormDefinition {
+  const original = findQuestion(previous, questionId);
+  if (original === undefined) {
+    throw new Error(`Question not found in the previous definition: questionId=${questionId}`);
+  }
+  const question = findQuestion(definition, questionId) ?? original;
+  const questions = insertItem(
+    removeQuestion(definition, questionId).questions,
+    previous.questions.indexOf(original),
+    { ...question, sectionTitle: original.sectionTitle },
   );
   return { ...definition, questions };
 }
 
 /**
- * Keeps the question's translations and the conditions on it, so that `insertQuestion` is the
+ * Keeps the question's translations and the conditions on it, so that `restoreQuestion` is the
  * inverse. Until then those conditions are publish problems.
  */
 export function removeQuestion(definition: FormDefinition, questionId: string): FormDefinition {

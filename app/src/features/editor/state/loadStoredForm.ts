@@ -1,0 +1,38 @@
+import { createBlankDefinition, getVersionName } from '@form-kiosk/domain';
+import type { FormDefinition, FormStatus } from '@form-kiosk/domain';
+import type { Queryable } from '../../../database/createDatabase';
+import { findForm } from '../../../database/forms';
+import { listFormVersions } from '../../../database/formVersions';
+import { findUnsavedEdits, type UnsavedEdits } from '../../../database/unsavedEdits';
+
+/** What the database holds for the form that is open in the editor. */
+export interface StoredForm {
+  formId: string;
+  /** Undefined for a form that was never saved. */
+  status: FormStatus | undefined;
+  /** Blank for a form that was never saved. */
+  draft: FormDefinition;
+  publishedVersion: { name: string; definition: FormDefinition } | undefined;
+  nextVersionNumber: number;
+  unsavedEdits: UnsavedEdits | undefined;
+}
+
+export async function loadStoredForm(database: Queryable, formId: string): Promise<StoredForm> {
+  const [form, versions, unsavedEdits] = await Promise.all([
+    findForm(database, formId),
+    listFormVersions(database, formId),
+    findUnsavedEdits(database, formId),
+  ]);
+  const version = versions.find(({ id }) => id === form?.currentVersionId);
+  return {
+    formId,
+    status: form?.status,
+    draft: form?.draft ?? createBlankDefinition(),
+    publishedVersion: version && {
+      name: getVersionName(version, versions),
+      definition: version.definition,
+    },
+    nextVersionNumber: (versions.at(-1)?.number ?? 0) + 1,
+    unsavedEdits,
+  };
+}
