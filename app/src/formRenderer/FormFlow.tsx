@@ -26,7 +26,7 @@ export function FormFlow(props: FormFlowProps): ReactNode {
   const { session, settings, onSubmit, onRestart, onPhotoDiscard, onActivity = noop } = props;
   const { page, respondentIndex } = useSnapshot(session.state);
   const host = useMemo(
-    () => ({ onActivity, onPhotoDiscard, shouldFocusHeading: true }),
+    () => ({ onActivity, onPhotoDiscard, isInteractive: true }),
     [onActivity, onPhotoDiscard],
   );
   useEffect(() => Keyboard.dismiss(), [respondentIndex]);

@@ -7,13 +7,13 @@ export interface FormHost {
   onActivity(): void;
   /** Called once no input refers to `attachmentPath`. The host deletes the file. */
   onPhotoDiscard(attachmentPath: string): void;
-  /** Whether a new page moves the screen reader's focus to its heading. */
-  shouldFocusHeading: boolean;
+  /** Whether a page takes focus and makes room for the keyboard. */
+  isInteractive: boolean;
 }
 
 /** The default suits a page that is only displayed, such as a miniature. */
 export const FormHostContext = createContext<FormHost>({
   onActivity: noop,
   onPhotoDiscard: noop,
-  shouldFocusHeading: false,
+  isInteractive: false,
 });

@@ -24,17 +24,17 @@ interface PageHeadingProps {
 /** The heading of a page. It takes the screen reader's focus after the page transition. */
 export function PageHeading({ text, variant, isCentered }: PageHeadingProps): ReactNode {
   const { metrics, viewport, layout } = useRenderer();
-  const { shouldFocusHeading } = useContext(FormHostContext);
+  const { isInteractive } = useContext(FormHostContext);
   const headingRef = useRef<ComponentRef<typeof Text>>(null);
 
   useEffect(() => {
     const timeout = setTimeout(() => {
-      if (shouldFocusHeading && headingRef.current !== null) {
+      if (isInteractive && headingRef.current !== null) {
         AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
       }
     }, motion.pageMilliseconds);
     return () => clearTimeout(timeout);
-  }, [shouldFocusHeading]);
+  }, [isInteractive]);
 
   // The size also shrinks until the longest word fits on a line, so that no word is split.
   const wordLengths = text.match(WORD)?.map((word) => word.length) ?? [1];

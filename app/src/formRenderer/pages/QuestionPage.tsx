@@ -1,5 +1,5 @@
 import type { AnswerInput, KioskSettings } from '@form-kiosk/domain';
-import { useRef, type ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSnapshot } from 'valtio';
@@ -8,6 +8,7 @@ import { QuestionInput } from '../../questions/inputs/QuestionInput';
 import { isTypedQuestion } from '../../questions/inputs/TextAnswerInput';
 import { spacing, type ScrollAreaHandle } from '../../ui';
 import { ErrorMessage } from '../controls/ErrorMessage';
+import { FormHostContext } from '../FormHostContext';
 import { formatAnswerError } from '../i18n/formatAnswerError';
 import { createRendererStyles, useRenderer } from '../RendererContext';
 import type { AnswerSession } from '../session/AnswerSession';
@@ -31,7 +32,10 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
   const renderer = useRenderer();
   const styles = useStyles();
   const state = useSnapshot(session.state, { sync: true });
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const { isInteractive } = useContext(FormHostContext);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isInteractive && isVisible ? height : 0,
+  );
   const repeatTapGuard = useRepeatTapGuard(state.currentQuestionId);
   const scrollRef = useRef<ScrollAreaHandle>(null);
 
@@ -70,6 +74,7 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={isInteractive}
       automaticOffset
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={-renderer.insets.bottom}
@@ -96,7 +101,7 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
                 question={question}
                 input={state.inputs[question.id]}
                 error={error}
-                shouldAutoFocus={state.lastMove !== 'none'}
+                shouldAutoFocus={isInteractive && state.lastMove !== 'none'}
                 onChange={changeInput}
                 onSubmitEditing={goNext}
               />
