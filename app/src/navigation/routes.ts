@@ -20,7 +20,8 @@ export type RouteParams = {
   AiDraft: undefined;
   BuildFromText: { text?: string } | undefined;
   Preview: { formId: string; definition: FormDefinition };
-  FillIn: { formId: string };
+  /** `entryId` resumes an unfinished entry. */
+  FillIn: { formId: string; entryId?: string };
   /** `query` is the list through which Previous and Next step. It defaults to the whole form. */
   ResponseDetail: { responseId: string; query?: ResponseQuery };
   MatchingResponses: { query: ResponseQuery; chartTitle: string; barLabel: string };
