@@ -15,6 +15,7 @@ import { archiveForm, saveDraft } from '../../src/database/forms';
 import { publishForm } from '../../src/database/formVersions';
 import { saveKioskSettings } from '../../src/database/kioskSettings';
 import { saveResponses } from '../../src/database/saveResponse';
+import { setKioskPin } from '../../src/features/kiosk/pin/setKioskPin';
 import type { AppServices } from '../../src/services/AppServices';
 import { writeAttachment } from '../../src/storage/attachments';
 import { renderSignaturePng } from '../../src/storage/renderSignaturePng';
@@ -39,6 +40,8 @@ export interface FormSeed {
   /** Defaults to `published`. */
   status?: FormStatus;
   settings?: Partial<KioskSettings>;
+  /** The kiosk's exit PIN. */
+  pin?: string;
   responses?: ResponseSeed[];
   /** The id of an existing form publishes its next version. */
   formId?: string;
@@ -75,6 +78,9 @@ export async function seedForm(
   }
   if (settings !== undefined) {
     await saveKioskSettings(database, formId, { ...DEFAULT_KIOSK_SETTINGS, ...settings });
+  }
+  if (seed.pin !== undefined) {
+    await setKioskPin(services, formId, seed.pin);
   }
   return { formId, versionId };
 }

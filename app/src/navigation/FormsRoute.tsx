@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { BackupNotices } from '../features/backup/BackupNotices';
 import { UnsavedEditsNotice } from '../features/editor/UnsavedEditsNotice';
 import { FormsScreen } from '../features/forms/FormsScreen';
+import { KioskExitNotices } from '../features/kiosk/KioskExitNotices';
 import { UnfinishedEntriesNotice } from '../features/staffMode/UnfinishedEntriesNotice';
 import { SubscriptionNotice } from '../features/subscription/SubscriptionNotice';
 
@@ -10,6 +11,7 @@ export function FormsRoute(): ReactNode {
     <FormsScreen
       notices={
         <>
+          <KioskExitNotices />
           <UnsavedEditsNotice />
           <UnfinishedEntriesNotice />
           <SubscriptionNotice />

@@ -1,17 +1,19 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KioskScreen } from '../features/kiosk/KioskScreen';
+import { KioskModeSwitch } from '../features/kiosk/KioskModeSwitch';
 import { usePreferences } from '../queries/usePreferences';
 import { OverlayExitProvider, ThemeProvider, useAppTheme } from '../ui';
 import { AdminNavigator } from './AdminNavigator';
 
-/** While a kiosk is active, no navigator is mounted, so no gesture or action can reach an admin route. */
+/** While a kiosk is active, no admin route is registered, so no gesture or action can reach one. */
 export function RootNavigator(): ReactNode {
-  const { appearance, activeKioskFormId } = usePreferences();
+  const { appearance } = usePreferences();
   return (
     <ThemeProvider appearance={appearance}>
       <OverlayExitProvider>
-        {activeKioskFormId === null ? <AdminArea /> : <KioskScreen formId={activeKioskFormId} />}
+        <KioskModeSwitch>
+          <AdminArea />
+        </KioskModeSwitch>
       </OverlayExitProvider>
     </ThemeProvider>
   );

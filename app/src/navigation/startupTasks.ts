@@ -1,9 +1,12 @@
+import { closeKioskWithoutPin, recoverKioskResponses } from '../features/kiosk/restartRecovery';
 import type { AppServices } from '../services/AppServices';
 import { deleteOrphanedAttachments } from '../storage/attachments';
 import { purgeDeletedData } from '../storage/purgeDeletedData';
 
 /** The tasks run in this order before the first screen appears. */
 export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
+  recoverKioskResponses,
+  closeKioskWithoutPin,
   deleteOrphanedAttachments,
   (services) => purgeDeletedData(services, []),
 ];

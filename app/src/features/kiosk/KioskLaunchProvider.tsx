@@ -1,12 +1,38 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useProAccess } from '../../entitlement/useProAccess';
 import { LaunchKioskContext } from '../../navigation/useLaunchKiosk';
-import { useUpdatePreferences } from '../../queries/usePreferences';
+import { LaunchDialog } from './launch/LaunchDialog';
+import { useLaunchFlow } from './launch/useLaunchFlow';
+import { SetPinDialog } from './pin/SetPinDialog';
 
 export function KioskLaunchProvider({ children }: PropsWithChildren): ReactNode {
-  const { mutate } = useUpdatePreferences();
+  const { runWithProAccess } = useProAccess();
+  const { pausedLaunch, startLaunch, cancelLaunch } = useLaunchFlow();
+  const [isSettingPin, setIsSettingPin] = useState(false);
+
+  function continueWithPin(): void {
+    setIsSettingPin(false);
+    // Otherwise the offer of a PIN would reappear while the checks run again.
+    cancelLaunch();
+    pausedLaunch?.retryLaunch();
+  }
+
   return (
-    <LaunchKioskContext value={(formId) => mutate({ activeKioskFormId: formId })}>
+    <LaunchKioskContext value={(formId) => runWithProAccess(() => startLaunch(formId))}>
       {children}
+      <LaunchDialog
+        pausedLaunch={isSettingPin ? undefined : pausedLaunch}
+        onSetPin={() => setIsSettingPin(true)}
+        onCancel={cancelLaunch}
+      />
+      {pausedLaunch !== undefined && (
+        <SetPinDialog
+          formId={pausedLaunch.formId}
+          isVisible={isSettingPin}
+          onCancel={() => setIsSettingPin(false)}
+          onComplete={continueWithPin}
+        />
+      )}
     </LaunchKioskContext>
   );
 }

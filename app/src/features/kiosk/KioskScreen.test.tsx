@@ -1,0 +1,348 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { buildDefinition, buildQuestion } from '../../../../domain/test/builders';
+
+import { createFakeKioskDevice } from '../../../dev/fakes/createFakeKioskDevice';
+import { seedForm } from '../../../dev/sampleData/seedForm';
+import { createTestConnection, createTestServices } from '../../../test/createTestServices';
+import { listStoredResponses } from '../../../test/listStoredResponses';
+import { advanceTime, enterText, pressControl, renderApp } from '../../../test/renderApp';
+import { listPendingResponses } from '../../database/pendingResponses';
+import { setKioskPin } from './pin/setKioskPin';
+
+const PIN = '2468';
+const YEAR_MILLISECONDS = 365 * 86_400_000;
+const NAME_QUESTION = buildQuestion({ id: 'name', label: 'Name' });
+const HOST_QUESTION = buildQuestion({ id: 'host', label: 'Host' });
+const PARTIAL_RESPONSE = { status: 'partial', values: { name: 'Ada' } };
+const COMPLETE_RESPONSE = { status: 'complete', values: { name: 'Ada' } };
+
+const isWrite = (statement) => /^(insert|update|delete)/.test(statement);
+const findFormsList = () => screen.findByRole('heading', { name: 'Forms' });
+
+async function launchKiosk({ questions = [NAME_QUESTION], pin, platform, ...overrides } = {}) {
+  jest.useFakeTimers();
+  const services = await createTestServices(overrides);
+  const { formId } = await seedForm(services, {
+    definition: buildDefinition({ questions }),
+    settings: { idleResetSeconds: 30 },
+  });
+  const recoveryCode = pin && (await setKioskPin(services, formId, pin));
+  const app = await renderApp({ services, platform });
+  await pressControl(/^Launch kiosk/);
+  if (pin === undefined) {
+    await pressControl('Launch without PIN');
+  }
+  await screen.findByRole('button', { name: 'Staff exit' });
+  return { ...app, recoveryCode };
+}
+
+/** The old process loses its database connection first, so its cleanup cannot write. */
+async function killAndRestart({ services, unmount }, overrides = {}) {
+  services.connection.shouldFail = () => true;
+  await unmount();
+  const { files, clock, secureStorage } = services;
+  const connection = createTestConnection(services.connection.sqliteDatabase);
+  return renderApp({
+    services: await createTestServices({ connection, files, clock, secureStorage, ...overrides }),
+  });
+}
+
+async function holdExitCorner(duration = 3_000) {
+  const corner = await screen.findByRole('button', { name: 'Staff exit' });
+  await userEvent.longPress(corner, { duration });
+}
+
+async function enterDigits(digits) {
+  for (const digit of digits) {
+    await pressControl(digit);
+  }
+  await pressControl('Unlock');
+}
+
+async function submitWhileWritesFail(services) {
+  await enterText('Name', 'Ada');
+  services.connection.shouldFail = isWrite;
+  await pressControl('Submit');
+  await screen.findByRole('button', { name: 'Try again' });
+}
+
+describe('between respondents', () => {
+  test('Thank-You returns to a blank form after 5 seconds', async () => {
+    await launchKiosk();
+    await enterText('Name', 'Ada');
+    await pressControl('Submit');
+    await screen.findByText('Thank you!');
+
+    await advanceTime(5_000);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('the next respondent gets a new input and an empty clipboard', async () => {
+    const { services } = await launchKiosk();
+    const firstInput = screen.getByLabelText('Name');
+    services.kioskDevice.state.clipboardText = 'Ada';
+    await enterText('Name', 'Ada');
+
+    await advanceTime(30_000);
+
+    expect(firstInput).not.toBeOnTheScreen();
+    expect(services.kioskDevice.state.clipboardText).toBe('');
+  });
+
+  test('the idle warning hides the answers until the respondent continues', async () => {
+    await launchKiosk();
+    await enterText('Name', 'Ada');
+    const input = screen.getByDisplayValue('Ada');
+
+    await advanceTime(20_000);
+    expect(input).not.toBeVisible();
+
+    await pressControl('I’m still here');
+    await advanceTime(15_000);
+    expect(input).toBeVisible();
+  });
+
+  test('Start over stores a partial response', async () => {
+    const { services } = await launchKiosk();
+    await enterText('Name', 'Ada');
+    await advanceTime(20_000);
+
+    await pressControl('Start over');
+    await advanceTime(0);
+
+    expect(await listStoredResponses(services)).toEqual([PARTIAL_RESPONSE]);
+  });
+
+  test('the idle reset closes the keyboard', async () => {
+    await launchKiosk();
+    await enterText('Name', 'Ada');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await advanceTime(30_000);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('a render error stores a partial response and shows a blank form', async () => {
+    const camera = {
+      getAccess: async () => 'granted',
+      requestAccess: async () => 'granted',
+      CameraView() {
+        throw new Error('Simulated render error');
+      },
+    };
+    const questions = [NAME_QUESTION, buildQuestion({ type: 'photo' })];
+    const { services } = await launchKiosk({ questions, camera });
+    await enterText('Name', 'Ada');
+
+    await pressControl('Next');
+    await waitFor(() => expect(console.error).toHaveBeenCalled());
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+    expect(await listStoredResponses(services)).toEqual([PARTIAL_RESPONSE]);
+    jest.mocked(console.error).mockClear();
+  });
+});
+
+describe('failed writes', () => {
+  test('a failed Submit keeps the answers, and a retry stores one response', async () => {
+    const { services } = await launchKiosk();
+    await submitWhileWritesFail(services);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
+
+    services.connection.shouldFail = () => false;
+    await pressControl('Try again');
+
+    await screen.findByText('Thank you!');
+    expect(await listStoredResponses(services)).toEqual([COMPLETE_RESPONSE]);
+  });
+
+  test('after the idle timeout, the kiosk asks for staff until the response commits', async () => {
+    const { services } = await launchKiosk();
+    await submitWhileWritesFail(services);
+
+    await advanceTime(30_000);
+    expect(screen.getByText(/^Please ask a member of staff/)).toBeOnTheScreen();
+
+    services.connection.shouldFail = () => false;
+    await advanceTime(5_000);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('an unsaved response survives the exit and commits once storage is free', async () => {
+    const { services } = await launchKiosk({ pin: PIN });
+    await submitWhileWritesFail(services);
+    await holdExitCorner();
+    await enterDigits(PIN);
+    await screen.findByText('The last response isn’t saved yet');
+
+    services.connection.shouldFail = () => false;
+    await advanceTime(5_000);
+
+    expect(await listStoredResponses(services)).toEqual([COMPLETE_RESPONSE]);
+  });
+});
+
+describe('exit', () => {
+  test('holding the corner for less than 3 seconds does nothing', async () => {
+    await launchKiosk();
+
+    await holdExitCorner(2_900);
+    await advanceTime(1_000);
+
+    expect(screen.getByLabelText('Name')).toBeVisible();
+  });
+
+  test('exiting stores the answers on screen as a partial response', async () => {
+    const { services } = await launchKiosk();
+    await enterText('Name', 'Ada');
+
+    await holdExitCorner();
+
+    await findFormsList();
+    expect(await listStoredResponses(services)).toEqual([PARTIAL_RESPONSE]);
+  });
+
+  test('the PIN prompt hides the answers', async () => {
+    await launchKiosk({ pin: PIN });
+    await enterText('Name', 'Ada');
+    const input = screen.getByDisplayValue('Ada');
+
+    await holdExitCorner();
+
+    expect(input).not.toBeVisible();
+  });
+
+  test('the PIN prompt closes after 30 idle seconds', async () => {
+    await launchKiosk({ pin: PIN });
+    await holdExitCorner();
+    await pressControl('2');
+
+    await advanceTime(30_000);
+
+    expect(screen.getByLabelText('Name')).toBeVisible();
+  });
+
+  test('a screen reader opens the PIN prompt with a double tap', async () => {
+    await launchKiosk({ pin: PIN });
+
+    await fireEvent(screen.getByRole('button', { name: 'Staff exit' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+
+    expect(screen.getByText('Enter the exit PIN.')).toBeOnTheScreen();
+  });
+
+  test('the recovery code exits the kiosk', async () => {
+    const { recoveryCode } = await launchKiosk({ pin: PIN });
+    await holdExitCorner();
+
+    await pressControl('Forgot the PIN?');
+    await enterDigits(recoveryCode);
+
+    expect(await findFormsList()).toBeOnTheScreen();
+  });
+});
+
+describe('device', () => {
+  test('Android Back on the first page stays in the kiosk', async () => {
+    const { pressAndroidBack } = await launchKiosk({ platform: 'android' });
+
+    expect(await pressAndroidBack()).toBe(true);
+    expect(screen.getByLabelText('Name')).toBeVisible();
+  });
+
+  test('no admin screen is mounted for an iOS edge swipe to reveal', async () => {
+    await launchKiosk({ platform: 'ios' });
+
+    expect(screen.queryByText('Forms', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the lock and the window flags last from launch to exit', async () => {
+    const kioskDevice = createFakeKioskDevice('pinned');
+    const getFlags = ({ state }) => [state.isKeptAwake, state.isImmersive, state.isWindowSecure];
+
+    await launchKiosk({ kioskDevice, platform: 'android' });
+    expect(kioskDevice.state.lockState).toBe('pinned');
+    expect(getFlags(kioskDevice)).toEqual([true, true, true]);
+
+    await holdExitCorner();
+    await findFormsList();
+    expect(kioskDevice.state.lockState).toBe('unlocked');
+    expect(getFlags(kioskDevice)).toEqual([false, false, false]);
+  });
+
+  test('returning to the foreground restores lost window flags', async () => {
+    const { services, changeAppState } = await launchKiosk({ platform: 'android' });
+    services.kioskDevice.state.isWindowSecure = false;
+
+    await changeAppState('active');
+
+    expect(services.kioskDevice.state.isWindowSecure).toBe(true);
+  });
+
+  test.each([
+    ['ios', 'locked', /end Guided Access/],
+    ['android', 'pinned', /To unpin it/],
+  ])('on %s, staff are told how to end a remaining lock', async (platform, lockState, expected) => {
+    const { services } = await launchKiosk({ platform });
+    services.kioskDevice.state.lockState = lockState;
+
+    await holdExitCorner();
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('restart', () => {
+  test('answers typed before a kill become one partial response, and the kiosk is blank', async () => {
+    const app = await launchKiosk({ questions: [NAME_QUESTION, HOST_QUESTION], pin: PIN });
+    await enterText('Name', 'Ada');
+    await pressControl('Next');
+    await enterText('Host', 'Grace');
+    await app.changeAppState('background');
+
+    const { services } = await killAndRestart(app);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+    expect(await listPendingResponses(services.database, 'kiosk')).toEqual([]);
+    expect(await listStoredResponses(services)).toEqual([
+      { status: 'partial', values: { name: 'Ada', host: 'Grace' } },
+    ]);
+  });
+
+  test('offline and with an expired entitlement, the kiosk reopens and the PIN exits it', async () => {
+    const app = await launchKiosk({ pin: PIN });
+    const { clock, billingProvider } = app.services;
+    billingProvider.failure = { status: 'failed', code: 'unreachable' };
+    clock.setTime(clock.getTime() + YEAR_MILLISECONDS);
+
+    await killAndRestart(app, { billingProvider });
+    await holdExitCorner();
+    await enterDigits(PIN);
+
+    expect(await findFormsList()).toBeOnTheScreen();
+  });
+
+  test('a kiosk without a PIN restarts on the Forms list', async () => {
+    const app = await launchKiosk();
+
+    await killAndRestart(app);
+
+    expect(await findFormsList()).toBeOnTheScreen();
+  });
+
+  test('a form that cannot be read still needs the PIN to exit', async () => {
+    const app = await launchKiosk({ pin: PIN });
+    const connection = createTestConnection(app.services.connection.sqliteDatabase);
+    connection.shouldFail = (statement) => statement.includes('form_versions');
+
+    await killAndRestart(app, { connection });
+    await screen.findByText(/^Please ask a member of staff/);
+    await holdExitCorner();
+
+    expect(screen.getByText('Enter the exit PIN.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,44 @@
+import { getLaunchReadiness, type LaunchReadiness } from '@form-kiosk/domain';
+import { getForm } from '../../../database/forms';
+import { getFormVersion } from '../../../database/formVersions';
+import { hasKioskPin } from '../../../database/kioskPins';
+import type { AppServices } from '../../../services/AppServices';
+
+export type LaunchObstacle =
+  | Exclude<LaunchReadiness, { status: 'ready' }>
+  | { status: 'no_pin' }
+  | { status: 'no_camera_access'; hasCamera: boolean };
+
+export interface LaunchRequest {
+  formId: string;
+  /** The obstacles despite which the admin chose to launch. */
+  acceptedObstacles: LaunchObstacle['status'][];
+}
+
+/** Returns the first thing that the admin must decide before the kiosk can start. */
+export async function findLaunchObstacle(
+  { database, camera }: AppServices,
+  { formId, acceptedObstacles }: LaunchRequest,
+): Promise<LaunchObstacle | undefined> {
+  const { status: formStatus, draft, currentVersionId } = await getForm(database, formId);
+  const currentVersion =
+    currentVersionId === null ? undefined : await getFormVersion(database, currentVersionId);
+
+  const readiness = getLaunchReadiness({ formStatus, workingCopy: draft, currentVersion });
+  if (readiness.status !== 'ready' && !acceptedObstacles.includes(readiness.status)) {
+    return readiness;
+  }
+  if (!acceptedObstacles.includes('no_pin') && !(await hasKioskPin(database, formId))) {
+    return { status: 'no_pin' };
+  }
+
+  const needsCamera = currentVersion?.definition.questions.some(({ type }) => type === 'photo');
+  if (!needsCamera || acceptedObstacles.includes('no_camera_access')) {
+    return undefined;
+  }
+  // The permission prompt may not appear once the system lock is on.
+  const access = await camera.requestAccess();
+  return access === 'granted'
+    ? undefined
+    : { status: 'no_camera_access', hasCamera: access !== 'no_camera' };
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, Notice, ScreenContent, spacing, useLayout } from '../../../ui';
+import { ExitPinSection } from './ExitPinSection';
+import { FillInRow } from './FillInRow';
+import { LivePreview } from './LivePreview';
+import { LockTip } from './LockTip';
+import { LookSection } from './LookSection';
+import { MessageTranslations } from './MessageTranslations';
+import type { KioskSetup } from './useKioskSetup';
+import { useSettingsEditor } from './useSettingsEditor';
+import { VisitorSection } from './VisitorSection';
+
+export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
+  const { form, hasPin } = setup;
+  const styles = useStyles();
+  const { isExpanded, gutter } = useLayout();
+  const editor = useSettingsEditor(form.id, setup.settings);
+  const preview = <LivePreview definition={form.draft} settings={editor.settings} />;
+  const divider = <View style={styles.divider} />;
+
+  return (
+    <View style={styles.panes}>
+      <View style={styles.settingsPane}>
+        {editor.hasSaveFailed && (
+          <Notice
+            tone="error"
+            title="Couldn’t save these settings"
+            message="Free some storage, then try again."
+            actions={[{ label: 'Try again', onPress: () => editor.updateSettings({}) }]}
+            style={[styles.saveError, { marginHorizontal: gutter }]}
+          />
+        )}
+        <ScreenContent style={isExpanded && styles.paneContent}>
+          {!isExpanded && <View style={styles.previewCard}>{preview}</View>}
+          <LookSection editor={editor} />
+          {divider}
+          <VisitorSection editor={editor} />
+          {divider}
+          <ExitPinSection formId={form.id} hasPin={hasPin} />
+          <MessageTranslations editor={editor} definition={form.draft} />
+          {!isExpanded && divider}
+          {!isExpanded && <LockTip />}
+          {form.status === 'published' && divider}
+          {form.status === 'published' && <FillInRow formId={form.id} />}
+        </ScreenContent>
+      </View>
+      {isExpanded && (
+        <View style={styles.previewPane}>
+          <ScreenContent style={[styles.paneContent, styles.previewContent]}>
+            {preview}
+            <LockTip />
+          </ScreenContent>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  settingsPane: { flex: 10 },
+  previewPane: {
+    flex: 9,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  paneContent: { paddingTop: spacing.md },
+  previewContent: { gap: spacing.xl, paddingBottom: spacing.xs },
+  previewCard: {
+    padding: spacing.sm,
+    borderRadius: spacing.xl,
+    backgroundColor: colors.background,
+  },
+  divider: { height: 1, backgroundColor: colors.outlineVariant },
+  saveError: { marginVertical: spacing.xs },
+}));
