@@ -24,11 +24,19 @@ interface XlsxArchive {
 /** Streams a ZIP container to `outputPath`, without staging the uncompressed parts on disk. */
 export function createXlsxArchive(files: FileSystem, outputPath: string): XlsxArchive {
   const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    pendingChunks.push(chunk);
+  const zip = new Zip();
+  // fflate emits a buffered part asynchronously, so the last chunk can follow `zip.end()`.
+  const finalChunkEmitted = new Promise<void>((resolve, reject) => {
+    zip.ondata = (error, chunk, isFinal) => {
+      if (error) {
+        reject(error);
+        return;
+      }
+      pendingChunks.push(chunk);
+      if (isFinal) {
+        resolve();
+      }
+    };
   });
 
   function openPart(path: string): ArchivePart {
@@ -58,9 +66,10 @@ export function createXlsxArchive(files: FileSystem, outputPath: string): XlsxAr
       part.appendText(text);
       part.closePart();
     },
-    closeArchive() {
+    async closeArchive() {
       zip.end();
-      return flushBytes();
+      await finalChunkEmitted;
+      await flushBytes();
     },
   };
 }
