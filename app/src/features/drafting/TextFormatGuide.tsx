@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Icon, ListRow, ListSection, type IconName } from '../../ui';
+import { DraftPlaceholder } from './layout/DraftPlaceholder';
+
+const TIPS: { icon: IconName; title: string; description: string }[] = [
+  {
+    icon: 'format-list-numbered',
+    title: 'Questions',
+    description: 'One per line, with or without numbers and blanks.',
+  },
+  {
+    icon: 'checkbox-marked-outline',
+    title: 'Options',
+    description: 'Listed below a question, or like Small / Large.',
+  },
+  { icon: 'asterisk', title: 'Required', description: 'Put * after the question.' },
+];
+
+export function TextFormatGuide(): ReactNode {
+  return (
+    <>
+      <DraftPlaceholder message="Paste your questions and tap Build form. You can change everything afterwards." />
+      <ListSection title="What it understands">
+        {TIPS.map(({ icon, ...texts }) => (
+          <ListRow key={icon} leading={<Icon name={icon} color="primary" />} {...texts} />
+        ))}
+      </ListSection>
+    </>
+  );
+}
