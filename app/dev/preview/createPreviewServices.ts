@@ -12,6 +12,7 @@ import {
   createFileInputPickers,
   createIndexedDbFileSystem,
 } from './services/browserFiles';
+import { createPreviewModel } from './services/createPreviewModel';
 import { createPrintPdfRenderer } from './services/createPrintPdfRenderer';
 import { createZipArchiver } from './services/createZipArchiver';
 import { openWorkerSqlConnection } from './services/openWorkerSqlConnection';
@@ -42,6 +43,7 @@ export function createPreviewServices(storageName: string): Services {
     archiver: createZipArchiver(files),
     kioskDevice: createFakeKioskDevice(),
     ...createFakeDraftServices(),
+    onDeviceModel: createPreviewModel(),
     ...createFakeAccountServices({ clock: systemClock, subscription }),
   };
 }

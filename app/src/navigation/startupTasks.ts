@@ -1,3 +1,4 @@
+import { purgeExpiredDrafts } from '../features/drafting/recent/purgeExpiredDrafts';
 import { closeKioskWithoutPin, recoverKioskResponses } from '../features/kiosk/restartRecovery';
 import type { AppServices } from '../services/AppServices';
 import { deleteOrphanedAttachments } from '../storage/attachments';
@@ -7,6 +8,7 @@ import { purgeDeletedData } from '../storage/purgeDeletedData';
 export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   recoverKioskResponses,
   closeKioskWithoutPin,
+  purgeExpiredDrafts,
   deleteOrphanedAttachments,
   (services) => purgeDeletedData(services, []),
 ];

@@ -49,4 +49,5 @@ export * from './theme/theme';
 export * from './theme/tokens';
 export * from './theme/typography';
 export * from './tiles/AppLogo';
+export * from './tiles/StateIllustration';
 export * from './tiles/Tiles';

@@ -118,7 +118,6 @@ test('Android Back asks before it discards a typed prompt', async () => {
 
 test('a draft that cannot be stored is still shown', async () => {
   const { services } = await renderDrafting();
-  jest.spyOn(console, 'warn').mockImplementation();
   services.connection.shouldFail = (statement) => statement.startsWith('insert');
 
   await submitPrompt();

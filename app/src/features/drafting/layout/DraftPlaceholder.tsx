@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text, useLayout } from '../../../ui';
-import { StateIllustration } from '../../../ui/tiles/StateIllustration';
+import { spacing, StateIllustration, Text, useLayout } from '../../../ui';
 
 /** Fills the draft's pane until there is a draft. The narrow layout has no such pane. */
 export function DraftPlaceholder({ message }: { message: string }): ReactNode {
