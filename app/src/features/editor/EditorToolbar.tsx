@@ -50,7 +50,7 @@ export function EditorToolbar({ publish }: { publish: DraftWrite }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  phoneButton: { minWidth: 124 },
+  phoneButton: { minWidth: '44%' },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',

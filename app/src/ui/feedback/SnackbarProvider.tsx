@@ -29,7 +29,12 @@ type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | undefined>(undefined);
 
-export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
+interface SnackbarProviderProps extends PropsWithChildren {
+  /** Shows the snackbar at the bottom edge of the parent view, such as the body of a sheet. */
+  isNested?: boolean;
+}
+
+export function SnackbarProvider({ isNested, children }: SnackbarProviderProps): ReactNode {
   const [snackbar, setSnackbar] = useState<SnackbarState>();
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
@@ -47,7 +52,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           duration={snackbar.action ? ACTION_DURATION_MILLISECONDS : MESSAGE_DURATION_MILLISECONDS}
           onDismiss={() => setSnackbar(undefined)}
           pointerEvents={snackbar.action ? 'box-none' : 'none'}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={isNested ? styles.nestedWrapper : styles.wrapper}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -57,7 +62,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** A snackbar appears behind open sheets and dialogs. Use a `Notice` inside those. */
+/** A snackbar appears behind open sheets and dialogs. Use a `Notice` or a nested provider there. */
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
@@ -65,5 +70,6 @@ export function useSnackbar(): ShowSnackbar {
 const styles = StyleSheet.create({
   // The offset keeps a screen's `ActionBar` uncovered.
   wrapper: { bottom: spacing.page, maxWidth: sizes.narrowContentWidth, alignSelf: 'center' },
+  nestedWrapper: { paddingHorizontal: 0, paddingBottom: 0 },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.control },
 });

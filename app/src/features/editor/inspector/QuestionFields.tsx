@@ -25,8 +25,7 @@ export function QuestionFields({ definition, question }: QuestionFieldsProps): R
   return (
     <>
       <View style={styles.list}>
-        {/* The screen's snackbar would be behind the sheet. */}
-        <SnackbarProvider>
+        <SnackbarProvider isNested>
           <OptionList
             question={question}
             accessor={optionAccessor}
