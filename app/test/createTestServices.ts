@@ -8,6 +8,7 @@ import { createWasmSqlConnection } from '../dev/fakes/createWasmSqlConnection';
 import { createZipArchiver } from '../dev/preview/services/createZipArchiver';
 import { webCryptoProvider } from '../dev/preview/services/webCryptoProvider';
 import { openAppServices } from '../src/services/AppServices';
+import { createMemorySecureStorage } from './createMemorySecureStorage';
 
 /** An in-memory database. Statements for which `shouldFail` returns true fail, as on a full disk. */
 export function createTestConnection(sqliteDatabase = new globalThis.sqlite.oo1.DB()) {
@@ -35,15 +36,6 @@ function createTestClock() {
     setTime(time) {
       offset = time - Date.now();
     },
-  };
-}
-
-function createMemorySecureStorage() {
-  const items = new Map();
-  return {
-    findItem: async (key) => items.get(key),
-    setItem: async (key, value) => void items.set(key, value),
-    deleteItem: async (key) => void items.delete(key),
   };
 }
 

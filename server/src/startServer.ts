@@ -7,9 +7,9 @@ import { deleteExpiredRows } from './database/deleteExpiredRows';
 import type { Database } from './database/openDatabase';
 import { serializeError } from './http/serializeError';
 
-const CLEANUP_INTERVAL_MS = minutesToMilliseconds(10);
+const CLEANUP_INTERVAL_MILLISECONDS = minutesToMilliseconds(10);
 /** Drafting is the slowest request that shutdown waits for. */
-const SHUTDOWN_TIMEOUT_MS = CLOUD_DRAFT_TIMEOUT_MS + 5_000;
+const SHUTDOWN_TIMEOUT_MILLISECONDS = CLOUD_DRAFT_TIMEOUT_MS + 5_000;
 
 /** Listens until a termination signal, then drains open requests. Resolves to the base URL. */
 export function startServer(
@@ -20,9 +20,9 @@ export function startServer(
     deleteExpiredRows(database).catch((error: unknown) => {
       server.log.error({ error: serializeError(error) }, 'Deleting expired rows failed');
     });
-  }, CLEANUP_INTERVAL_MS);
+  }, CLEANUP_INTERVAL_MILLISECONDS);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error }) => {
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MILLISECONDS }, async ({ err: error }) => {
     if (error) {
       server.log.error({ error: serializeError(error) }, 'Stopping after an uncaught error');
     }

@@ -1,18 +1,16 @@
 import { once } from 'es-toolkit';
 import { systemClock } from '../../src/services/Clock';
 import type { Services } from '../../src/services/Services';
-import { createFakeAccountServices } from '../fakes/createFakeAccountServices';
 import { createFakeCamera } from '../fakes/createFakeCamera';
 import { createFakeDraftServices } from '../fakes/createFakeDraftServices';
 import { createFakeKioskDevice } from '../fakes/createFakeKioskDevice';
-import { FAKE_SUBSCRIPTIONS } from '../fakes/FakeBillingProvider';
-import { findQueryParameter } from './findQueryParameter';
 import {
   createDownloadShareSheet,
   createFileInputPickers,
   createIndexedDbFileSystem,
 } from './services/browserFiles';
 import { createPreviewModel } from './services/createPreviewModel';
+import { createPreviewAccountServices } from './services/createPreviewAccountServices';
 import { createPrintPdfRenderer } from './services/createPrintPdfRenderer';
 import { createZipArchiver } from './services/createZipArchiver';
 import { openWorkerSqlConnection } from './services/openWorkerSqlConnection';
@@ -20,15 +18,15 @@ import { webCryptoProvider } from './services/webCryptoProvider';
 
 export function createPreviewServices(storageName: string): Services {
   const files = createIndexedDbFileSystem(storageName);
-  const subscription = FAKE_SUBSCRIPTIONS.find((name) => name === findQueryParameter('pro'));
+  const secureStorage: Services['secureStorage'] = {
+    findItem: async (key) => localStorage.getItem(`${storageName}/${key}`) ?? undefined,
+    setItem: async (key, value) => localStorage.setItem(`${storageName}/${key}`, value),
+    deleteItem: async (key) => localStorage.removeItem(`${storageName}/${key}`),
+  };
   return {
     openSqlConnection: once(() => openWorkerSqlConnection(storageName)),
     files,
-    secureStorage: {
-      findItem: async (key) => localStorage.getItem(`${storageName}/${key}`) ?? undefined,
-      setItem: async (key, value) => localStorage.setItem(`${storageName}/${key}`, value),
-      deleteItem: async (key) => localStorage.removeItem(`${storageName}/${key}`),
-    },
+    secureStorage,
     crypto: webCryptoProvider,
     clock: systemClock,
     deviceInfo: {
@@ -44,6 +42,6 @@ export function createPreviewServices(storageName: string): Services {
     kioskDevice: createFakeKioskDevice(),
     ...createFakeDraftServices(),
     onDeviceModel: createPreviewModel(),
-    ...createFakeAccountServices({ clock: systemClock, subscription }),
+    ...createPreviewAccountServices(secureStorage),
   };
 }

@@ -5,7 +5,7 @@ import type { RequestFailure, RequestResult } from '../services/account';
 import type { SecureStorage } from '../services/system';
 import { findStoredSession } from './storedSession';
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MILLISECONDS = 10_000;
 
 /** For responses without the API's error body, such as those of a reverse proxy. */
 const FAILURE_CODES_BY_STATUS: Record<number, RequestFailure['code']> = {
@@ -19,7 +19,7 @@ interface ApiRequest<Value> {
   path: string;
   body?: object;
   responseSchema: z.ZodType<Value>;
-  timeoutMs?: number;
+  timeoutMilliseconds?: number;
   signal?: AbortSignal;
 }
 
@@ -48,7 +48,13 @@ export function createApiClient(serverUrl: string, secureStorage: SecureStorage)
 
 async function fetchResult<Value>(
   url: string,
-  { method, body, responseSchema, timeoutMs = DEFAULT_TIMEOUT_MS, signal }: ApiRequest<Value>,
+  {
+    method,
+    body,
+    responseSchema,
+    timeoutMilliseconds = DEFAULT_TIMEOUT_MILLISECONDS,
+    signal,
+  }: ApiRequest<Value>,
   headers: Record<string, string>,
 ): Promise<RequestResult<Value>> {
   if (signal?.aborted) {
@@ -56,7 +62,7 @@ async function fetchResult<Value>(
   }
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  const timer = setTimeout(abortRequest, timeoutMilliseconds);
   signal?.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(url, {

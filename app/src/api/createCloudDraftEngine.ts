@@ -24,7 +24,7 @@ export function createCloudDraftEngine(client: ApiClient): DraftEngine {
         path: '/drafts',
         body: { prompt, maxQuestionCount },
         responseSchema: draftResponseSchema,
-        timeoutMs: CLOUD_DRAFT_TIMEOUT_MS,
+        timeoutMilliseconds: CLOUD_DRAFT_TIMEOUT_MS,
         signal,
       });
       return result.status === 'succeeded'

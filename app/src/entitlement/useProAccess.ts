@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { hasProAccess } from '@form-kiosk/domain';
 import { useAppNavigation } from '../navigation/routes';
 import { useServices } from '../services/useServices';
+import { useEntitlement } from './useEntitlement';
 
 interface ProAccess {
   hasProAccess: boolean;
@@ -8,16 +9,20 @@ interface ProAccess {
   runWithProAccess(action: () => void): void;
 }
 
+/** The only gate for Pro features. It reads the cache, so it works offline. */
 export function useProAccess(): ProAccess {
-  const { billingProvider } = useServices();
+  const { clock } = useServices();
   const navigation = useAppNavigation();
-  const { data } = useQuery({
-    queryKey: ['entitlement'],
-    queryFn: () => billingProvider.fetchEntitlement(),
-  });
-  const hasProAccess = data?.status === 'succeeded' && data.value.active;
+  const entitlement = useEntitlement();
   return {
-    hasProAccess,
-    runWithProAccess: (action) => (hasProAccess ? action() : navigation.navigate('Paywall')),
+    hasProAccess: hasProAccess(entitlement, clock.getTime()),
+    runWithProAccess(action) {
+      // The grace period may have ended since the last render.
+      if (hasProAccess(entitlement, clock.getTime())) {
+        action();
+      } else {
+        navigation.navigate('Paywall');
+      }
+    },
   };
 }

@@ -14,6 +14,7 @@ import { MatchingResponsesScreen } from '../features/responses/MatchingResponses
 import { ResponseDetailScreen } from '../features/responses/ResponseDetailScreen';
 import { FillInScreen } from '../features/staffMode/FillInScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
+import { SignInCodeScreen } from '../features/subscription/SignInCodeScreen';
 import { SignInScreen } from '../features/subscription/SignInScreen';
 import { SnackbarProvider } from '../ui';
 import { FormScreen } from './FormScreen';
@@ -41,6 +42,7 @@ export function AdminNavigator(): ReactNode {
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="ShareForm" component={ShareFormScreen} />
           <Stack.Screen name="Restore" component={RestoreScreen} />

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KioskModeSwitch } from '../features/kiosk/KioskModeSwitch';
+import { useEntitlementSync } from '../entitlement/useEntitlementSync';
 import { usePreferences } from '../queries/usePreferences';
 import { OverlayExitProvider, ThemeProvider, useAppTheme } from '../ui';
 import { AdminNavigator } from './AdminNavigator';
@@ -8,6 +9,7 @@ import { AdminNavigator } from './AdminNavigator';
 /** While a kiosk is active, no admin route is registered, so no gesture or action can reach one. */
 export function RootNavigator(): ReactNode {
   const { appearance } = usePreferences();
+  useEntitlementSync();
   return (
     <ThemeProvider appearance={appearance}>
       <OverlayExitProvider>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { BackupSettingsSection } from '../features/backup/BackupSettingsSection';
 import { DraftingSettingsSection } from '../features/drafting/DraftingSettingsSection';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { DeleteAccountSection } from '../features/subscription/DeleteAccountSection';
 import { SubscriptionSettingsSection } from '../features/subscription/SubscriptionSettingsSection';
 
 export function SettingsRoute(): ReactNode {
@@ -10,6 +11,7 @@ export function SettingsRoute(): ReactNode {
       subscriptionSection={<SubscriptionSettingsSection />}
       draftingSection={<DraftingSettingsSection />}
       backupSection={<BackupSettingsSection />}
+      accountSection={<DeleteAccountSection />}
     />
   );
 }

@@ -29,6 +29,7 @@ export type RouteParams = {
   Settings: undefined;
   Paywall: undefined;
   SignIn: undefined;
+  SignInCode: { email: string };
   /** Without `formId`, the backup holds every form. */
   Backup: { formId?: string } | undefined;
   ShareForm: { formId: string };

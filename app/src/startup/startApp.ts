@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { NewerDatabaseError } from '../database/openDatabase';
+import { buildEntitlementQuery } from '../entitlement/useEntitlement';
+import { syncEntitlement } from '../entitlement/useEntitlementSync';
 import { logError } from '../logError';
 import { STARTUP_TASKS } from '../navigation/startupTasks';
 import { createQueryClient } from '../queries/createQueryClient';
@@ -16,9 +18,12 @@ export type StartupResult =
 export async function startApp(services: Services): Promise<StartupResult> {
   try {
     const appServices = await openAppServices(services);
-    await runStartupTasks(appServices);
     const queryClient = createQueryClient();
+    // The launch never waits for the network.
+    void syncEntitlement(appServices, queryClient);
+    await runStartupTasks(appServices);
     await queryClient.fetchQuery(buildPreferencesQuery(appServices.database));
+    await queryClient.fetchQuery(buildEntitlementQuery(appServices.database));
     return { status: 'started', appServices, queryClient };
   } catch (error) {
     logError('Startup failed', error);

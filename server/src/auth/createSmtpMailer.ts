@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@form-kiosk/domain';
 import type { Config } from '../config';
 import type { Mailer } from './Mailer';
 
-const SMTP_TIMEOUT_MS = 8_000;
+const SMTP_TIMEOUT_MILLISECONDS = 8_000;
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', '[::1]', 'localhost'];
 
 export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
@@ -11,9 +11,9 @@ export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>)
     url: config.SMTP_URL,
     // A code is a credential, so it never leaves this host unencrypted.
     requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(config.SMTP_URL).hostname),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    greetingTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    socketTimeout: SMTP_TIMEOUT_MILLISECONDS,
   });
   return {
     async sendSignInCode(email, code) {

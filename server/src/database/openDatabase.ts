@@ -5,8 +5,8 @@ import { noop } from 'es-toolkit';
 import { Client, Pool } from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../directories';
 
-const CONNECTION_TIMEOUT_MS = 5_000;
-const QUERY_TIMEOUT_MS = 8_000;
+const CONNECTION_TIMEOUT_MILLISECONDS = 5_000;
+const QUERY_TIMEOUT_MILLISECONDS = 8_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -16,8 +16,8 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
   await applyMigrations(databaseUrl);
   const pool = new Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
+    query_timeout: QUERY_TIMEOUT_MILLISECONDS,
   });
   // Without listeners, a lost connection ends the process. The affected queries reject by
   // themselves, and the pool reconnects on the next query.
@@ -29,7 +29,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
 export async function connectClient(databaseUrl: string): Promise<Client> {
   const client = new Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
   });
   await client.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new Error(

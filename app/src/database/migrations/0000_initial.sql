@@ -30,7 +30,10 @@ CREATE TABLE `entitlements` (
 	`user_id` text,
 	`active` integer NOT NULL,
 	`expires_at` integer,
-	`checked_at` integer NOT NULL
+	`is_payment_pending` integer NOT NULL,
+	`checked_at` integer NOT NULL,
+	`latest_observed_time` integer NOT NULL,
+	`is_session_expired` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `preferences` (

@@ -11,7 +11,10 @@ export const entitlements = sqliteTable('entitlements', {
   userId: text(),
   active: integer({ mode: 'boolean' }).notNull(),
   expiresAt: integer(),
+  isPaymentPending: integer({ mode: 'boolean' }).notNull(),
   checkedAt: integer().notNull(),
+  latestObservedTime: integer().notNull(),
+  isSessionExpired: integer({ mode: 'boolean' }).notNull(),
 });
 
 export const aiDraftSessions = sqliteTable('ai_draft_sessions', {

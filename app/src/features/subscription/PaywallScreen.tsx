@@ -1,11 +1,60 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
-import { AppBar, Screen } from '../../ui';
+import { ActionBar, AppBar, IconButton, Screen, ScreenContent, spacing, useLayout } from '../../ui';
+import { PaywallActions } from './paywall/PaywallActions';
+import { PaywallHero } from './paywall/PaywallHero';
+import { PlanSummary } from './paywall/PlanSummary';
+import { ProFeatureList } from './paywall/ProFeatureList';
+import { PrivacyNote } from './PrivacyNote';
+import { useBillingActions } from './useBillingActions';
 
-export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
+const PRIVACY_TEXT = 'No ads, no tracking. Responses stay on this device.';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { isExpanded } = useLayout();
+  const actions = <PaywallActions billing={useBillingActions()} onContinue={navigation.goBack} />;
+
+  if (isExpanded) {
+    return (
+      <Screen>
+        <View style={styles.panes}>
+          <PaywallHero />
+          <View style={styles.detailPane}>
+            <ScreenContent isNarrow style={styles.details}>
+              <ProFeatureList />
+              <PlanSummary />
+              {actions}
+              <PrivacyNote text={PRIVACY_TEXT} />
+            </ScreenContent>
+          </View>
+          <IconButton icon="close" label="Close" onPress={navigation.goBack} />
+        </View>
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <AppBar title={route.name} onBack={navigation.goBack} />
+      <AppBar isModal onBack={navigation.goBack} />
+      <ScreenContent isNarrow style={styles.stack}>
+        <PaywallHero />
+        <PlanSummary />
+        <ProFeatureList />
+        <PrivacyNote text={PRIVACY_TEXT} />
+      </ScreenContent>
+      <ActionBar>{actions}</ActionBar>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
+  detailPane: { flex: 5, marginLeft: spacing.xxxl },
+  details: { justifyContent: 'center', paddingTop: spacing.xl, paddingBottom: 0 },
+  stack: { paddingTop: 0 },
+});

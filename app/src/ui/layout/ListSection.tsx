@@ -9,7 +9,7 @@ interface ListSectionProps extends PropsWithChildren {
   title: string;
 }
 
-/** A titled card of rows, with a hairline between its direct children. */
+/** A titled card of rows. */
 export function ListSection({ title, children }: ListSectionProps): ReactNode {
   const styles = useStyles();
   return (
@@ -18,10 +18,18 @@ export function ListSection({ title, children }: ListSectionProps): ReactNode {
         {title}
       </Text>
       <Card>
-        <View style={styles.rows}>
-          {Children.map(children, (child) => child && <View style={styles.row}>{child}</View>)}
-        </View>
+        <ListRows>{children}</ListRows>
       </Card>
+    </View>
+  );
+}
+
+/** Draws a hairline between its direct children. */
+export function ListRows({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.rows}>
+      {Children.map(children, (child) => child && <View style={styles.row}>{child}</View>)}
     </View>
   );
 }

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import {
+  KIOSK_THEMES,
+  radii,
+  spacing,
+  Text,
+  TileGroup,
+  Tiles,
+  useLayout,
+  type TileRows,
+} from '../../../ui';
+
+const { accent, onAccent, text, tile0, tile1, tile2, tile3 } = KIOSK_THEMES.pine;
+
+const PANE_TILES: TileRows = [
+  [null, null, null, { shape: 'quarter', color: tile1 }],
+  [
+    null,
+    null,
+    { shape: 'quarter', color: tile2 },
+    { shape: 'radio', color: tile3, background: tile0 },
+  ],
+  [
+    null,
+    { shape: 'quarter', color: tile1 },
+    { shape: 'check', color: tile0, background: tile3 },
+    { shape: 'lines', color: tile2, background: tile1 },
+  ],
+  [
+    { shape: 'quarter', color: tile3 },
+    { shape: 'signature', color: tile2, background: tile0 },
+    { shape: 'bars', color: tile1, background: tile2 },
+    { shape: 'star', color: tile3, background: tile0 },
+  ],
+];
+
+export function PaywallHero(): ReactNode {
+  const { isCompact, isExpanded } = useLayout();
+  return (
+    <View style={[styles.hero, isExpanded ? styles.pane : styles.banner]}>
+      <View style={isExpanded ? styles.paneTexts : styles.bannerTexts}>
+        <View style={styles.brand}>
+          <Text variant="titleLarge" style={styles.text}>
+            Form Kiosk
+          </Text>
+          <View style={styles.badge}>
+            <Text variant="labelSmall" style={styles.badgeText}>
+              Pro
+            </Text>
+          </View>
+        </View>
+        <Text
+          variant={isExpanded ? 'displayMedium' : 'headlineMedium'}
+          headingLevel={1}
+          style={styles.text}
+        >
+          Put your form on the front desk.
+        </Text>
+        <Text
+          variant={isExpanded ? 'bodyLarge' : 'bodyMedium'}
+          style={[styles.text, styles.message]}
+        >
+          Building and publishing forms is free. Pro lets people fill them in.
+        </Text>
+      </View>
+      {isExpanded ? (
+        <View aria-hidden style={styles.paneTiles}>
+          <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMaxYMax meet">
+            <TileGroup rows={PANE_TILES} />
+          </Svg>
+        </View>
+      ) : (
+        <Tiles
+          rows={isCompact ? PANE_TILES.map((row) => row.slice(-1)) : PANE_TILES}
+          tileSize={44}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: accent },
+  pane: { flex: 4.4 },
+  paneTexts: { gap: spacing.lg, padding: spacing.xxxl, paddingBottom: spacing.xs },
+  paneTiles: { flex: 1 },
+  banner: { flexDirection: 'row', alignItems: 'flex-end' },
+  bannerTexts: { flex: 1, gap: spacing.xs, padding: spacing.lg, paddingRight: spacing.sm },
+  brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  badge: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.badge,
+    backgroundColor: tile3,
+  },
+  badgeText: { color: text },
+  text: { color: onAccent },
+  message: { maxWidth: 290 },
+});
