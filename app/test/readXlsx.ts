@@ -10,6 +10,7 @@ export function readXlsx(bytes) {
     ignoreAttributes: false,
     attributeNamePrefix: '',
     parseTagValue: false,
+    htmlEntities: true,
     isArray: (name) => LIST_ELEMENTS.includes(name),
   });
   const { worksheet } = parser.parse(strFromU8(parts['xl/worksheets/sheet1.xml']), true);

@@ -11,7 +11,7 @@ import type { Queryable } from './createDatabase';
 import { buildFilterCondition } from './responses';
 import { answers, responses } from './schema';
 
-const answerValuesSchema = z.record(z.string(), answerValueSchema);
+const answerValuesSchema = z.compile(z.record(z.string(), answerValueSchema));
 
 /** Returns the newest responses first, one row each. `previous` is the last record of the previous page. */
 export async function listExportRecords(
@@ -33,9 +33,7 @@ export async function listExportRecords(
       utcOffsetMinutes: responses.utcOffsetMinutes,
       language: responses.language,
       deviceName: responses.deviceName,
-      values: sql`${valuesJson}`.mapWith((json: string) =>
-        answerValuesSchema.parse(JSON.parse(json)),
-      ),
+      values: sql`${valuesJson}`.mapWith(parseAnswerValues),
     })
     .from(responses)
     .where(buildPageCondition(filter, previous))
@@ -55,11 +53,10 @@ function buildPageCondition(filter: ResponseFilter, previous?: ExportRecord): SQ
   );
 }
 
-export async function countExportRecords(
-  database: Queryable,
-  filter: ResponseFilter,
-): Promise<number> {
-  return database.$count(responses, buildFilterCondition(filter));
+function parseAnswerValues(json: string): ExportRecord['values'] {
+  const values: unknown = JSON.parse(json);
+  // `validate` does not copy its input. `parse` runs only to throw the error.
+  return z.validate(answerValuesSchema, values) ? values : answerValuesSchema.parse(values);
 }
 
 export async function countExportAttachments(

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { getFormVersion, listFormVersions } from '../database/formVersions';
 import { getKioskSettings } from '../database/kioskSettings';
 import { findResponse } from '../database/responses';
+import { createTranslate } from '../formRenderer/i18n/createTranslate';
 import type { AppServices } from '../services/AppServices';
 import type { FileSystem } from '../services/FileSystem';
 import type { SharedFile } from '../services/system';
@@ -26,7 +27,15 @@ export async function writeResponsePdf(
   const answerPaths = response.answers.map((answer) => answer.attachmentPath);
   const imageUris = await readImageUris(files, compact([settings.logoPath, ...answerPaths]));
   const { definition } = version;
-  const html = buildResponseHtml({ response, definition, versionName, settings, imageUris });
+  const html = buildResponseHtml({
+    response,
+    definition,
+    versionName,
+    settings,
+    imageUris,
+    translateControl: createTranslate(response.language),
+    translateSourceControl: createTranslate(definition.language),
+  });
 
   const date = getLocalDate(response.submittedAt, response.utcOffsetMinutes);
   const suffix = `${date}-${responseId.slice(-ID_SUFFIX_LENGTH)}`;

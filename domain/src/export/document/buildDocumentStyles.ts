@@ -37,6 +37,7 @@ dt { font-size: 7.5pt; color: ${MUTED_COLOR}; }
 dd { font-size: 9pt; font-weight: 500; }
 
 section { padding: 8pt 0; border-bottom: 0.5pt solid ${RULE_COLOR}; }
+section:last-child { border-bottom: 0; }
 section:not(.row) > .question .label { font-weight: 600; }
 .row { display: grid; grid-template-columns: 1fr 1fr; gap: 18pt; page-break-inside: avoid; }
 .row .question { page-break-after: auto; }
@@ -47,7 +48,8 @@ section:not(.row) > .question .label { font-weight: 600; }
 .body { font-size: 9.5pt; line-height: 1.55; }
 
 .agreement { display: flex; align-items: center; justify-content: space-between; gap: 18pt; margin: 12pt 0 4pt; padding: 11pt 14pt; border: 0.75pt solid ${INK_COLOR}; border-radius: 6pt; page-break-inside: avoid; page-break-before: avoid; }
-.agreed { font-size: 12pt; font-weight: 600; }
+.decision { font-size: 11pt; font-weight: 600; }
+.agreed::before { content: "✓"; margin-inline-end: 5pt; }
 .signature { display: block; flex: none; width: 180pt; border-bottom: 0.5pt solid ${MUTED_COLOR}; }
 .photo { display: block; max-width: 100%; max-height: 240pt; border-radius: 4pt; }
 `;

@@ -27,7 +27,7 @@ export function buildResponseHtml(document: ResponseDocument): string {
 <body>
 <header ${languageAttributes}>${renderLetterhead(document)}${renderTitle(wording, definition)}</header>
 ${renderMetadata(document)}
-<main ${languageAttributes}>${renderQuestions(document, wording.questions)}</main>
+<main ${languageAttributes}>${renderQuestions(document)}</main>
 </body>
 </html>`;
 }

@@ -33,3 +33,10 @@ export function renderImage(
   }
   return `<img class="${kind}" alt="${kind}" src="${escape(uri)}">`;
 }
+
+/** Adds the base language's wording below a translation, for staff who cannot read the latter. */
+export function renderWithSource(className: string, text: string, sourceText: string): string {
+  return (
+    renderLine(className, text) + (text === sourceText ? '' : renderLine('source-text', sourceText))
+  );
+}

@@ -7,13 +7,11 @@ import {
   type ExportTable,
   type ResponseFilter,
 } from '@form-kiosk/domain';
-import {
-  countExportAttachments,
-  countExportRecords,
-  listExportRecords,
-} from '../../../database/exportRecords';
+import { sumBy } from 'es-toolkit';
+import { countExportAttachments, listExportRecords } from '../../../database/exportRecords';
 import { getForm } from '../../../database/forms';
 import { listFormVersions } from '../../../database/formVersions';
+import { countResponsesByDate } from '../../../database/responseSearch';
 import type { AppServices } from '../../../services/AppServices';
 import { getCurrentDate } from '../../../services/Clock';
 
@@ -53,7 +51,7 @@ export async function loadExportPlan(
     ...options,
     fileName: buildFileName(title, getCurrentDate(clock), format),
     table,
-    rowCount: await countExportRecords(database, filter),
+    rowCount: sumBy(await countResponsesByDate(database, filter), ({ count }) => count),
     attachmentCount: format === 'zip' ? await countExportAttachments(database, filter) : 0,
     sampleRows: sampleRecords.map(table.buildRow),
   };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles, formatCount, radii, ScrollArea, spacing, Text } from '../../../ui';
 
 const MAX_COLUMN_COUNT = 20;
-const MAX_COLUMN_WIDTH = 156;
+const MAX_COLUMN_WIDTH = 140;
 /** An empty `Text` has no height. */
 const EMPTY_CELL_TEXT = '\u00A0';
 
