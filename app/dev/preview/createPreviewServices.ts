@@ -1,9 +1,10 @@
 import { once } from 'es-toolkit';
 import { systemClock } from '../../src/services/Clock';
 import type { Services } from '../../src/services/Services';
-import { createFakeCamera } from '../fakes/createFakeCamera';
+import { createFakeCamera, FAKE_CAMERA_STATES } from '../fakes/createFakeCamera';
 import { createFakeDraftServices } from '../fakes/createFakeDraftServices';
 import { createFakeKioskDevice } from '../fakes/createFakeKioskDevice';
+import { findQueryParameter } from './findQueryParameter';
 import {
   createDownloadShareSheet,
   createFileInputPickers,
@@ -23,6 +24,7 @@ export function createPreviewServices(storageName: string): Services {
     setItem: async (key, value) => localStorage.setItem(`${storageName}/${key}`, value),
     deleteItem: async (key) => localStorage.removeItem(`${storageName}/${key}`),
   };
+  const cameraState = FAKE_CAMERA_STATES.find((state) => state === findQueryParameter('camera'));
   return {
     openSqlConnection: once(() => openWorkerSqlConnection(storageName)),
     files,
@@ -36,7 +38,7 @@ export function createPreviewServices(storageName: string): Services {
     shareSheet: createDownloadShareSheet(files),
     pickers: createFileInputPickers(files),
     browser: { openUrl: async (url) => void window.open(url) },
-    camera: createFakeCamera(files),
+    camera: createFakeCamera(files, cameraState),
     pdfRenderer: createPrintPdfRenderer(files),
     archiver: createZipArchiver(files),
     kioskDevice: createFakeKioskDevice(),
