@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import {
   APP_DIRECTORY,
   OUTPUT_DIRECTORY,
@@ -9,6 +10,7 @@ import {
   runReactNativeCli,
 } from './toolchain.mjs';
 
+const PLATFORMS = ['ios', 'android'];
 const REPOSITORY_DIRECTORY = path.dirname(APP_DIRECTORY);
 const DEVELOPMENT_SOURCE_PATTERN = /^(app|domain)\/(dev\/|test\/|.*\.test\.tsx?$)/;
 /** Metro's default is a single worker on two cores. */
@@ -19,7 +21,11 @@ const HERMESC_PATH_BY_HOST_PLATFORM = {
   win32: 'hermesc/win64-bin/hermesc.exe',
 };
 
-function createBundle(platform, bundlePath) {
+function getBundlePath(platform) {
+  return path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+}
+
+function createBundle(platform) {
   runReactNativeCli([
     'bundle',
     '--entry-file=index.ts',
@@ -29,14 +35,14 @@ function createBundle(platform, bundlePath) {
     '--minify=false',
     `--max-workers=${WORKER_COUNT}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
+    `--bundle-output=${getBundlePath(platform)}`,
+    `--sourcemap-output=${getBundlePath(platform)}.map`,
   ]);
 }
 
-function assertOnlyReleaseSources(bundlePath) {
+function assertOnlyReleaseSources(platform) {
   // Metro writes an index source map with one section per module.
-  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(`${getBundlePath(platform)}.map`, 'utf8'));
   const developmentSources = sections
     .flatMap((section) => section.map.sources)
     .map((source) => path.relative(REPOSITORY_DIRECTORY, source).replaceAll(path.sep, '/'))
@@ -46,25 +52,23 @@ function assertOnlyReleaseSources(bundlePath) {
   }
 }
 
-function compileBytecode(bundlePath, bytecodePath) {
+async function compileBytecode(platform) {
   const hermescPath = resolvePackageFile(
     'hermes-compiler',
     HERMESC_PATH_BY_HOST_PLATFORM[process.platform],
   );
-  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  const flags = ['-emit-binary', '-O', '-w', '-out', bytecodePath];
+  await promisify(execFile)(hermescPath, [...flags, getBundlePath(platform)]);
+  const megabyteCount = statSync(bytecodePath).size / 1e6;
+  console.log(`Compiled dist/${platform}.hbc (${megabyteCount.toFixed(1)} MB)`);
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-// The platforms run in sequence so that only one Metro process holds the module graph in memory.
-for (const platform of ['ios', 'android']) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  createBundle(platform, bundlePath);
-  assertOnlyReleaseSources(bundlePath);
-  compileBytecode(bundlePath, bytecodePath);
-  const megabyteCount = statSync(bytecodePath).size / 1e6;
-  console.log(`Compiled dist/${platform}.hbc (${megabyteCount.toFixed(1)} MB)`);
+for (const platform of PLATFORMS) {
+  createBundle(platform);
+  assertOnlyReleaseSources(platform);
 }
+// Unlike Metro, hermesc uses one core.
+await Promise.all(PLATFORMS.map(compileBytecode));
