@@ -18,8 +18,7 @@ import { DraftPreview } from './preview/DraftPreview';
 import { UnparsedLinesNotice } from './preview/UnparsedLinesNotice';
 import { TextFormatGuide } from './TextFormatGuide';
 
-const PLACEHOLDER =
-  '1. Full name *\n2. How did you hear about us?\n    - A friend\n    - Online\n3. Signature';
+const PLACEHOLDER = 'For example:\n1. Full name *\n2. T-shirt size: S / M / L\n3. Signature';
 
 interface BuildResult {
   form?: ParsedQuestionText;
@@ -90,6 +89,9 @@ export function BuildFromTextScreen({
 }
 
 function buildForm(text: string): BuildResult {
+  if (text.trim() === '') {
+    return { error: 'Paste or type your questions first.' };
+  }
   if (countCodePoints(text.trim()) > LIMITS.pastedTextLength) {
     return {
       error: `Shorten the text to ${formatNumber(LIMITS.pastedTextLength)} characters or fewer.`,

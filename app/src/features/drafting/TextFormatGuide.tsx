@@ -20,7 +20,7 @@ export function TextFormatGuide(): ReactNode {
   return (
     <>
       <DraftPlaceholder message="Paste your questions and tap Build form. You can change everything afterwards." />
-      <ListSection title="What it understands">
+      <ListSection title="Tips" isOutlined>
         {TIPS.map(({ icon, ...texts }) => (
           <ListRow key={icon} leading={<Icon name={icon} color="primary" />} {...texts} />
         ))}

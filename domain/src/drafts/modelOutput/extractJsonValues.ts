@@ -3,48 +3,56 @@ import { jsonrepair } from 'jsonrepair';
 
 /** An object with a key, an array of objects, or any array that starts a line. */
 const VALUE_START = /\{\s*(?:["'“]|\/[/*]|\w+\s*:)|\[\s*\{|^\[/gm;
-const STRING_OR_BRACKET = /"(?:[^"\\\n]|\\.)*"?|[[\]{}]/g;
+/** A string spans lines only if a delimiter follows it, so a stray quote affects one line. */
+const TOKEN = /"(?:[^"\\]|\\.){0,2000}"(?=[,}\]])|"(?:[^"\\\n]|\\.)*"?|[[\]{}]|```/g;
+const CODE_FENCE = '```';
 const ESCAPE_SEQUENCE = /\\(["'\\/bfnrtu])?/g;
+
+interface Span {
+  /** Empty if the span holds no complete object. */
+  json: string;
+  /** The index at which the search for the next value resumes. */
+  nextIndex: number;
+}
 
 /** Returns each top-level JSON object and array in `text`, ignoring the prose around them. */
 export function extractJsonValues(text: string): unknown[] {
   const values: unknown[] = [];
   const startPattern = new RegExp(VALUE_START);
   for (let start = startPattern.exec(text); start !== null; start = startPattern.exec(text)) {
-    const endIndex = findEndIndex(text, start.index);
-    if (endIndex === undefined) {
-      break;
-    }
-    const json = escapeBackslashes(text.slice(start.index, endIndex));
-    const [error, value] = attempt((): unknown => JSON.parse(jsonrepair(json)));
+    const { json, nextIndex } = readSpan(text, start.index);
+    const [error, value] = attempt((): unknown => JSON.parse(jsonrepair(escapeBackslashes(json))));
     if (error === null) {
       values.push(value);
     }
-    startPattern.lastIndex = endIndex;
+    startPattern.lastIndex = nextIndex;
   }
   return values;
 }
 
 /** A truncated value ends after its last complete object, so no partial question is kept. */
-function findEndIndex(text: string, startIndex: number): number | undefined {
-  const tokenPattern = new RegExp(STRING_OR_BRACKET);
+function readSpan(text: string, startIndex: number): Span {
+  const tokenPattern = new RegExp(TOKEN);
   tokenPattern.lastIndex = startIndex;
   let depth = 0;
-  let lastObjectEndIndex: number | undefined;
+  let objectEndIndex = startIndex;
   for (const { 0: token, index } of text.matchAll(tokenPattern)) {
+    if (token === CODE_FENCE) {
+      return { json: text.slice(startIndex, objectEndIndex), nextIndex: index };
+    }
     if (token === '{' || token === '[') {
       depth += 1;
     } else if (token === '}' || token === ']') {
       depth -= 1;
     }
     if (depth === 0) {
-      return index + 1;
+      return { json: text.slice(startIndex, index + 1), nextIndex: index + 1 };
     }
     if (token === '}') {
-      lastObjectEndIndex = index + 1;
+      objectEndIndex = index + 1;
     }
   }
-  return lastObjectEndIndex;
+  return { json: text.slice(startIndex, objectEndIndex), nextIndex: text.length };
 }
 
 /** Models write the pattern `\d` with one backslash, which `jsonrepair` would delete. */

@@ -20,6 +20,8 @@ describe('finding the questions', () => {
     ['a JSON string', JSON.stringify(FORM_JSON)],
     ['a code fence', `\`\`\`json\n${FORM_JSON}\n\`\`\``],
     ['prose with brackets', `Here's [your] form {as asked}: ${FORM_JSON} Enjoy :-]`],
+    ['a fence after an unclosed brace', `Like {"title": so\n\`\`\`\n${FORM_JSON}\n\`\`\``],
+    ['a line break in a string', `{"title":"Our\nleads","questions":[${QUESTION_JSON}]}`],
     ['a reasoning block', `<think>${ABANDONED_JSON}</think>\n${FORM_JSON}`],
     ['reasoning without an opening tag', `${ABANDONED_JSON}</think>${FORM_JSON}`],
     ['trailing commas and comments', `{"questions":[ // one\n${QUESTION_JSON},],}`],

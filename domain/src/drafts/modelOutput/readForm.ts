@@ -48,7 +48,9 @@ function findList(object: ModelObject): unknown[] | undefined {
   if (keyedQuestions.length > 0) {
     return keyedQuestions;
   }
-  return LIST_KEYS.map((key) => object.get(key)).find((value) => Array.isArray(value));
+  const list = LIST_KEYS.map((key) => object.get(key)).find((value) => Array.isArray(value));
+  const isOptionList = isQuestionObject(object) && isStringList(list);
+  return isOptionList ? undefined : list;
 }
 
 /** Reads `{ "q1": {...}, "q2": {...} }`, or a single question, where an array was expected. */

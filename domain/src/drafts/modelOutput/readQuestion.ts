@@ -42,7 +42,9 @@ export function readQuestion(object: ModelObject): GeneratedQuestion | undefined
   if (label === undefined || !LETTER_OR_SYMBOL.test(label)) {
     return undefined;
   }
-  const options = readOptions(fields.get('options') ?? fields.get('choices'));
+  const options = readOptions(
+    fields.get('options') ?? fields.get('choices') ?? fields.get('items'),
+  );
   return {
     type: readType(fields, options),
     label,

@@ -3,7 +3,7 @@
 const MAX_FIELD_NAME_LENGTH = 45;
 
 const FIELD_NOUN =
-  /\b(name|surname|e-?mail|(tele)?phone|mobile|address|date|birthday|dob|signature|age|gender|sex|number|comments?|notes?|remarks|zip|post(al )?code|nationality|occupation|allergies|medications?)\b|\b(id|type|status|title|time|size|description|details|information|history|method|level|reason|purpose|contact|profile|orientation|languages?)$|^(company|organi[sz]ation|department|host|street|city|state|country|purpose of .+|reason for .+)$/i;
+  /\b(name|surname|e-?mail|(tele)?phone|mobile|address|date|birthday|dob|signature|age|gender|sex|number|comments?|notes?|remarks|zip|post(al )?code|nationality|occupation|allergies|medications?)\b|\b(id|type|status|title|time|size|description|details|information|history|method|level|reason|purpose|contact|profile|orientation|languages?)$|^(company|organi[sz]ation|department|host|message|street|city|state|country|purpose of .+|reason for .+)$/i;
 const REQUEST =
   /^(please\b|(describe|explain|list|enter|tell us|rate|upload|provide) |if (yes|no|so|not|other)\b)/i;
 

@@ -24,7 +24,7 @@ export function findTypeHint(text: string): QuestionType | undefined {
   if (text.length > MAX_HINT_LENGTH) {
     return undefined;
   }
-  const hint = text.replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
+  const hint = text.replace(/^A:/, 'Answer:').replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
   return HINT_PATTERNS.find(([, pattern]) => pattern.test(hint))?.[0];
 }
 

@@ -11,6 +11,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/___ ?[/.] ?___ ?[/.] ?(?:20)?___/g, DATE_BLANK],
   [/___(?: ?[-:] ?___)+/g, BLANK],
   [/[ \t]{2,}/g, GAP],
+  // A typed letter O is a radio button after a label or a gap.
+  [/(?<=^|[?:] )[Oo](?= [^\t]{1,60}\t[Oo] )|(?<=\t)[Oo](?= \S)/g, RADIO],
 ];
 
 const MARKDOWN_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [

@@ -24,6 +24,7 @@ describe('options', () => {
     ['boxes after the label', 'Which drink? ☐ Green tea ☐ Coffee'],
     ['boxes after each option', 'Which drink? Green tea ☐ Coffee ☐'],
     ['letters on one line', 'Which drink? (a) Green tea (b) Coffee'],
+    ['typed radio buttons', 'Which drink? O Green tea   O Coffee'],
     ['parentheses', 'Which drink? (Green tea, Coffee)'],
     ['slashes', 'Which drink? Green tea / Coffee'],
     ['a row of slashes', 'Which drink?\nGreen tea / Coffee'],
@@ -144,6 +145,24 @@ describe('layout', () => {
     );
 
     expect(listContents(form)).toEqual([['Name'], ['Size', 'S', 'L']]);
+  });
+
+  test('reads a nested list that lost its levels', () => {
+    const form = parseLines(
+      '• Name',
+      '• Member?',
+      '• Yes',
+      '• No',
+      '• Which team?',
+      '• Red',
+      '• Blue',
+    );
+
+    expect(listContents(form)).toEqual([
+      ['Name'],
+      ['Member?', 'Yes', 'No'],
+      ['Which team?', 'Red', 'Blue'],
+    ]);
   });
 
   test('reads a copy of a web form', () => {

@@ -12,6 +12,7 @@ import { markHeadings } from './markHeadings';
 import { readLines, splitSourceLines } from './readLines';
 import { readRequiredBullets } from './readRequiredBullets';
 import { findSubjectLine, removeEmailText } from './removeEmailText';
+import { removeFlattenedBullets } from './removeFlattenedBullets';
 import { removePageText } from './removePageText';
 import { splitCompoundLines } from './splitCompoundLines';
 import type { TextLine } from './textLine';
@@ -40,7 +41,8 @@ export function parseQuestionText(text: string): ParsedQuestionText {
 }
 
 function classifyQuestionnaire(lines: TextLine[]): ClassifiedLine[] {
-  const itemLines = splitCompoundLines(expandGrids(readRequiredBullets(lines)));
+  const listLines = removeFlattenedBullets(readRequiredBullets(lines));
+  const itemLines = splitCompoundLines(expandGrids(listLines));
   const questionLines = groupUnmarkedOptions(
     attachAnswerLines(itemLines.map(extractInlineOptions)),
   );

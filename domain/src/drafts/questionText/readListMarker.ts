@@ -4,7 +4,8 @@ import { CHECKBOX, type ListMarker } from './textLine';
 const BOX = /^(?:[-*+•]\s)?([☐○])\s?/;
 /** A blank before a short label is a space for a tick. */
 const TICK_BLANK = /^___\s?(?=[\p{L}\p{N}])/u;
-const BULLET = /^(?:[•◦▪▫■●‣⁃∙·・➢➤►▶▸❖◆◇✓✔→]\s?|[-–—*+]\s|[-–](?=\p{L})|[o§Øüqv]\t|o (?!\p{Ll}))/u;
+const BULLET =
+  /^(?:[•◦▪▫■●‣⁃∙·・➢➤►▶▸❖◆◇✓✔→]\s?|[-–—*+]\s|[-–](?=\p{L})|[o§Øüqv]\t|Q:\s|o (?!\p{Ll}))/u;
 const NUMBER =
   /^(Q(?:uestion)?\.? ?|[#([（])?((?:\p{Nd}{1,2}\.){0,2})(\p{Nd}{1,3})[a-z]?(\.?[)\]）、．]\s?|[.:](?:-?\s|$|(?=\p{L}))| ?[-–—] (?!\p{Nd})|\t(?!\p{Nd})| (?=[\p{Lu}\p{Lo}¿]))/u;
 const CIRCLED_NUMBER = /^[①-⑳]\s?/;

@@ -8,7 +8,7 @@ const PAGE_LABEL =
 const BARE_PAGE_NUMBER = /^\d{1,2}(?:\/\d{1,2})?$/;
 const DASHED_PAGE_NUMBER = /^[-–—]?\d{1,3} ?[-–—]$/;
 const WEB_FORM_CONTROL =
-  /^(?:\[? ?(?:submit|clear form|clear selection|reset form|back\snext|next)\s?\]?\s?){1,3}$|^(?:never submit passwords|this content is neither created|this form was created|google forms$|report abuse|powered by |sign in to google|skip to (?:question|section|(?:main )?content)|not shared$)|switch accounts?$/i;
+  /^(?:\[? ?(?:submit|send|clear form|clear selection|reset form|back\snext|next)\s?\]?\s?){1,3}$|^(?:never submit passwords|this content is neither created|this form was created|google forms$|report abuse|powered by |sign in to google|skip to (?:question|section|(?:main )?content)|not shared$)|switch accounts?$/i;
 const REQUIRED_LEGEND =
   /^\(?\*? ?(?:=|indicates|denotes|means)(?: an?)? (?:required|mandatory)|^\(?\*? ?(?:required|mandatory) (?:fields?|questions?)\b|\bmarked (?:with |by )?(?:an? )?(?:\(?\*|asterisk)/i;
 const TABLE_HEADER =

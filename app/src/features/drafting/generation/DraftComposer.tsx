@@ -7,6 +7,7 @@ import { DraftLayout } from '../layout/DraftLayout';
 import { DraftPlaceholder } from '../layout/DraftPlaceholder';
 import { DraftPreview } from '../preview/DraftPreview';
 import { RecentDrafts } from '../recent/RecentDrafts';
+import { useRecentDrafts } from '../recent/useRecentDrafts';
 import { CloudSignInNotice } from './CloudSignInNotice';
 import { DraftActions } from './DraftActions';
 import { DraftFailureNotice } from './DraftFailureNotice';
@@ -47,7 +48,7 @@ export function DraftComposer({ state, engine }: DraftComposerProps): ReactNode 
           ref={inputRef}
           title="Describe your form"
           subtitle="Say who it’s for and what you need to know."
-          placeholder="A visitor sign-in with name, company, host and signature"
+          placeholder="For example: a visitor sign-in with name, company, host and signature"
           note={PRIVACY_NOTES[shownEngine]}
           isSentToCloud={shownEngine === 'cloud'}
           value={prompt}
@@ -85,6 +86,7 @@ function ComposerNotice({ state: { generation, prompt }, engine }: DraftComposer
 
 function ComposerOutput({ state }: Pick<DraftComposerProps, 'state'>): ReactNode {
   const { mode, draft, history, showDraft } = state;
+  const recentDrafts = useRecentDrafts();
   if (mode === 'generating') {
     return <DraftProgress />;
   }
@@ -98,9 +100,11 @@ function ComposerOutput({ state }: Pick<DraftComposerProps, 'state'>): ReactNode
   }
   return (
     <>
-      <DraftPlaceholder message="Describe the form and tap Generate. You can change everything afterwards." />
+      {recentDrafts.data?.length === 0 && (
+        <DraftPlaceholder message="Describe the form and tap Generate. You can change everything afterwards." />
+      )}
       <OtherWaysToStart prompt={state.prompt} />
-      <RecentDrafts onOpen={showDraft} />
+      <RecentDrafts query={recentDrafts} onOpen={showDraft} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Icon, ListRow, ListSection } from '../../../ui';
 export function OtherWaysToStart({ prompt }: { prompt: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <ListSection title="Other ways to start">
+    <ListSection title="Other ways to start" isOutlined>
       <ListRow
         title="Build from text"
         description="Paste a form you already have."

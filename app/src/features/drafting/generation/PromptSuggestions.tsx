@@ -81,9 +81,9 @@ const useStyles = createThemedStyles(({ colors, dark }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 14,
     borderRadius: radii.pill,
     backgroundColor: dark ? colors.surfaceVariant : colors.background,
   },
-  chipLabel: { flexShrink: 1, fontSize: 14 },
+  chipLabel: { flexShrink: 1 },
 }));

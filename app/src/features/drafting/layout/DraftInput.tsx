@@ -1,6 +1,6 @@
 import { countCodePoints } from '@form-kiosk/domain';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { View, type TextInput as NativeTextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 import {
   Badge,
   createThemedStyles,
@@ -14,6 +14,9 @@ import {
   useFieldStyles,
   useLayout,
 } from '../../../ui';
+
+const LINE_COUNT = 5;
+const COLLAPSED_LINE_COUNT = 2;
 
 export type DraftInputHandle = ComponentRef<typeof NativeTextInput>;
 
@@ -43,7 +46,9 @@ export function DraftInput(props: DraftInputProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const { isExpanded, isShort } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
-  const isCollapsed = isShort || (props.isCollapsed && !isExpanded);
+  const isCollapsed = isShort || (props.isCollapsed && !isExpanded && !isFocused);
+  const lineHeight = typography.bodyLarge.lineHeight * useWindowDimensions().fontScale;
+  const lineCount = isCollapsed ? COLLAPSED_LINE_COUNT : LINE_COUNT;
 
   return (
     <View style={[styles.section, isExpanded && styles.growing]}>
@@ -63,7 +68,7 @@ export function DraftInput(props: DraftInputProps): ReactNode {
             error !== undefined && fieldStyles.invalidBox,
           ]}
         >
-          <View style={[isCollapsed ? styles.collapsedArea : styles.area, styles.growing]}>
+          <View style={[styles.growing, { height: spacing.md + lineCount * lineHeight }]}>
             <TextInput
               ref={props.ref}
               label={title}
@@ -123,8 +128,7 @@ const useStyles = createThemedStyles(() => ({
   growing: { flexGrow: 1 },
   heading: { gap: spacing.xxs },
   box: { flexGrow: 1, flexDirection: 'column', alignItems: 'stretch', borderRadius: radii.card },
-  area: { height: 150 },
-  collapsedArea: { height: 72 },
+
   input: {
     ...typography.bodyLarge,
     paddingHorizontal: spacing.md,

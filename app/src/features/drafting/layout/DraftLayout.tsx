@@ -1,5 +1,6 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ActionBar,
   createThemedStyles,
@@ -25,6 +26,8 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
   const { input, inputFooter, notice, actions, scrollKey, children } = props;
   const styles = useStyles();
   const { isExpanded, gutter } = useLayout();
+  // The pane's background extends behind the home indicator.
+  const bottomInset = useSafeAreaInsets().bottom;
   const scrollRef = useRef<ScrollAreaHandle>(null);
 
   useEffect(() => {
@@ -55,7 +58,7 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
           {inputFooter}
         </ScrollArea>
       </View>
-      <View style={styles.outputPane}>
+      <View style={[styles.outputPane, { marginBottom: -bottomInset, paddingBottom: bottomInset }]}>
         <ScrollArea ref={scrollRef} contentContainerStyle={styles.outputContent}>
           {notice}
           {children}

@@ -51,8 +51,8 @@ export function DraftQuestionRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   item: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-  sectionTitle: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 7 },
+  sectionTitle: { paddingTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   number: { minWidth: spacing.md },
   texts: { flex: 1 },
 }));

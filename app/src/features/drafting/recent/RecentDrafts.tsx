@@ -1,8 +1,7 @@
 import { DEFAULT_FORM_TITLE } from '@form-kiosk/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { listAiDraftSessions, type AiDraftSession } from '../../../database/aiDraftSessions';
-import { logError } from '../../../logError';
+import type { AiDraftSession } from '../../../database/aiDraftSessions';
 import { useServices } from '../../../services/useServices';
 import {
   ConfirmDialog,
@@ -13,26 +12,16 @@ import {
   ListSection,
   Notice,
 } from '../../../ui';
-import { DRAFT_RETENTION_DAYS, purgeDrafts, purgeExpiredDrafts } from './purgeExpiredDrafts';
+import { DRAFT_RETENTION_DAYS, purgeDrafts } from './purgeExpiredDrafts';
 
-const MAX_LISTED_DRAFT_COUNT = 10;
+interface RecentDraftsProps {
+  query: UseQueryResult<AiDraftSession[]>;
+  onOpen(draft: AiDraftSession): void;
+}
 
-export function RecentDrafts({ onOpen }: { onOpen(draft: AiDraftSession): void }): ReactNode {
-  const services = useServices();
-  const {
-    data: drafts = [],
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['recentDrafts'],
-    async queryFn() {
-      // The app can run for weeks without the restart that also purges.
-      await purgeExpiredDrafts(services).catch((error: unknown) =>
-        logError('Purging drafts failed', error),
-      );
-      return listAiDraftSessions(services.database, MAX_LISTED_DRAFT_COUNT);
-    },
-  });
+export function RecentDrafts({ query, onOpen }: RecentDraftsProps): ReactNode {
+  const { data: drafts = [], isError, refetch } = query;
+  const { clock } = useServices();
 
   if (isError) {
     return (
@@ -47,12 +36,12 @@ export function RecentDrafts({ onOpen }: { onOpen(draft: AiDraftSession): void }
     return null;
   }
   return (
-    <ListSection title="Recent drafts">
+    <ListSection title="Recent drafts" isOutlined>
       {drafts.map((draft) => (
         <ListRow
           key={draft.id}
           title={draft.form.title ?? DEFAULT_FORM_TITLE}
-          description={`${formatCount(draft.form.questions.length, 'question')} · ${formatRelativeTime(draft.createdAt, services.clock)}`}
+          description={`${formatCount(draft.form.questions.length, 'question')} · ${formatRelativeTime(draft.createdAt, clock)}`}
           leading={<Icon name="history" />}
           onPress={() => onOpen(draft)}
         />
