@@ -7,17 +7,19 @@ import { Card } from './Card';
 
 interface ListSectionProps extends PropsWithChildren {
   title: string;
+  /** Replaces the shadow with a border, for a screen with the `surface` background. */
+  isOutlined?: boolean;
 }
 
 /** A titled card of rows. */
-export function ListSection({ title, children }: ListSectionProps): ReactNode {
+export function ListSection({ title, isOutlined, children }: ListSectionProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.section}>
       <Text variant="labelMedium" color="onSurfaceVariant" headingLevel={2}>
         {title}
       </Text>
-      <Card>
+      <Card style={isOutlined && styles.outlined}>
         <ListRows>{children}</ListRows>
       </Card>
     </View>
@@ -36,6 +38,7 @@ export function ListRows({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.xs },
+  outlined: { borderWidth: 1, borderColor: colors.outlineVariant, boxShadow: 'none' },
   rows: { overflow: 'hidden', paddingHorizontal: spacing.md },
   // The negative margin moves the first row's hairline outside the clipped container.
   row: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
