@@ -1,6 +1,8 @@
-import { difference, intersection, maxBy, union } from 'es-toolkit';
+import { difference, intersection, isEqual, maxBy, union } from 'es-toolkit';
 import { hasSameContent, type FormDefinition } from '../forms';
 import type { Question } from '../questions';
+
+const FORM_FIELDS = ['title', 'description', 'language', 'translations'] as const;
 
 export interface QuestionEdit {
   question: Question;
@@ -19,14 +21,14 @@ export interface DefinitionDiff {
 }
 
 export function diffDefinitions(base: FormDefinition, current: FormDefinition): DefinitionDiff {
-  const { questions: baseQuestions, ...baseFields } = base;
-  const { questions, ...currentFields } = current;
+  const { questions: baseQuestions } = base;
+  const { questions } = current;
   const baseQuestionsById = new Map(baseQuestions.map((question) => [question.id, question]));
   const currentIds = questions.map(({ id }) => id);
   const movedIds = listMovedIds([...baseQuestionsById.keys()], currentIds);
 
   return {
-    formFields: listChangedFields(baseFields, currentFields),
+    formFields: FORM_FIELDS.filter((field) => !isEqual(base[field], current[field])),
     added: questions.filter(({ id }) => !baseQuestionsById.has(id)),
     edited: questions.flatMap((question) => {
       const previous = baseQuestionsById.get(question.id) ?? question;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { hasSameContent, type FormDefinition } from '../forms';
 
 /** Equivalent to `hasSameContent`, but skips shared objects, so it can run on each keystroke. */
@@ -10,6 +11,6 @@ export function hasSameDefinition(left: FormDefinition, right: FormDefinition): 
       const rightQuestion = rightQuestions[index];
       return question === rightQuestion || hasSameContent<object>(question, rightQuestion ?? {});
     }) &&
-    hasSameContent(leftFields, rightFields)
+    isEqual(leftFields, rightFields)
   );
 }

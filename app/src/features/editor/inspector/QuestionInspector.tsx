@@ -1,5 +1,5 @@
 import { findQuestion, getQuestionNumber } from '@form-kiosk/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   createThemedStyles,
@@ -21,11 +21,33 @@ export function QuestionInspector(): ReactNode {
   const { isExpanded } = useLayout();
   const { selectQuestion } = useEditorStore();
   const { definition, selectedQuestionId = '', overlay } = useEditorSnapshot();
+  const { duplicateQuestion, deleteQuestion } = useQuestionActions();
+  const [copyId, setCopyId] = useState<string>();
   const question = findQuestion(definition, selectedQuestionId);
-  const closeInspector = (): void => selectQuestion(undefined);
+
+  function closeInspector(): void {
+    setCopyId(undefined);
+    selectQuestion(undefined);
+  }
+
+  const number = getQuestionNumber(definition, selectedQuestionId);
   const panelProps = {
-    title: `Question ${getQuestionNumber(definition, selectedQuestionId)}`,
-    actions: <InspectorActions questionId={selectedQuestionId} />,
+    // A sheet covers the list, so only its title shows that Duplicate opened a copy.
+    title: selectedQuestionId === copyId ? `Question ${number} (copy)` : `Question ${number}`,
+    actions: (
+      <>
+        <IconButton
+          icon="content-copy"
+          label="Duplicate question"
+          onPress={() => setCopyId(duplicateQuestion(selectedQuestionId))}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete question"
+          onPress={() => deleteQuestion(selectedQuestionId)}
+        />
+      </>
+    ),
     isScrollable: false,
     onDismiss: closeInspector,
     children: question && (
@@ -49,24 +71,6 @@ export function QuestionInspector(): ReactNode {
         <SheetPanel {...panelProps} />
       </View>
     )
-  );
-}
-
-function InspectorActions({ questionId }: { questionId: string }): ReactNode {
-  const { duplicateQuestion, deleteQuestion } = useQuestionActions();
-  return (
-    <>
-      <IconButton
-        icon="content-copy"
-        label="Duplicate question"
-        onPress={() => duplicateQuestion(questionId)}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        label="Delete question"
-        onPress={() => deleteQuestion(questionId)}
-      />
-    </>
   );
 }
 

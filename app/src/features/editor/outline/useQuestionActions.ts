@@ -10,7 +10,8 @@ interface QuestionActions {
   /** With `sectionTitle`, the question of the selected type starts that section. */
   openQuestionTypes(sectionTitle?: string): void;
   addQuestion(type: QuestionType, sectionTitle?: string): void;
-  duplicateQuestion(questionId: string): void;
+  /** Returns the id of the copy, or undefined at the question limit. */
+  duplicateQuestion(questionId: string): string | undefined;
   deleteQuestion(questionId: string): void;
   dropQuestion(questionId: string, outlineIndex: number): void;
 }
@@ -55,11 +56,13 @@ export function useQuestionActions(): QuestionActions {
     duplicateQuestion(questionId) {
       if (isFull()) {
         openOverlay({ kind: 'questionLimit' });
-        return;
+        return undefined;
       }
       editDefinition((definition) => domain.duplicateQuestion(definition, questionId, generateId));
       const copyIndex = domain.getQuestionNumber(state.definition, questionId);
-      selectQuestion(state.definition.questions[copyIndex]?.id);
+      const copyId = state.definition.questions[copyIndex]?.id;
+      selectQuestion(copyId);
+      return copyId;
     },
     deleteQuestion(questionId) {
       const previous = state.definition;

@@ -1,5 +1,6 @@
 import { createBlankDefinition, getVersionName } from '@form-kiosk/domain';
 import type { FormDefinition, FormStatus } from '@form-kiosk/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Queryable } from '../../../database/createDatabase';
 import { findForm } from '../../../database/forms';
 import { listFormVersions } from '../../../database/formVersions';
@@ -24,13 +25,15 @@ export async function loadStoredForm(database: Queryable, formId: string): Promi
     findUnsavedEdits(database, formId),
   ]);
   const version = versions.find(({ id }) => id === form?.currentVersionId);
+  const draft = form?.draft ?? createBlankDefinition();
   return {
     formId,
     status: form?.status,
-    draft: form?.draft ?? createBlankDefinition(),
+    draft,
     publishedVersion: version && {
       name: getVersionName(version, versions),
-      definition: version.definition,
+      // Shares the questions that are equal in `draft`, so that comparisons can skip them.
+      definition: replaceEqualDeep(draft, version.definition),
     },
     nextVersionNumber: (versions.at(-1)?.number ?? 0) + 1,
     unsavedEdits,
