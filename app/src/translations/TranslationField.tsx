@@ -1,9 +1,9 @@
 import { getTranslationStatus, LANGUAGES } from '@form-kiosk/domain';
 import type { LanguageCode, TranslationEntry } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { findLengthError } from '../questions/editorFields/findLengthError';
-import { Badge, Button, spacing, Text, TextField } from '../ui';
+import { Badge, Button, createThemedStyles, radii, spacing, Text, TextField } from '../ui';
 
 interface TranslationFieldProps {
   /** Names the text, such as `Help text`. The input's accessible name is `<label> in Spanish`. */
@@ -21,6 +21,7 @@ interface TranslationFieldProps {
 /** A source text, the input for its translation, and whether that is missing or outdated. */
 export function TranslationField(props: TranslationFieldProps): ReactNode {
   const { label, language, sourceText, entry, maxLength, isSideBySide, onChange } = props;
+  const styles = useStyles();
   const { englishName, direction } = LANGUAGES[language];
   const status = getTranslationStatus(entry, sourceText);
   const text = entry?.text ?? '';
@@ -66,14 +67,18 @@ export function TranslationField(props: TranslationFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.xxs },
   // The height of a badge, so that the input does not move when the badge disappears.
   header: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stacked: { gap: spacing.xs },
   sideBySide: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
-  besideInput: { paddingVertical: spacing.sm },
+  besideInput: {
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   confirmButton: { alignSelf: 'flex-end' },
-});
+}));

@@ -66,7 +66,7 @@ function SampleAnswerField({ pattern, example }: { pattern: string; example?: st
   return (
     <TextField
       label="Try an answer"
-      placeholder={example}
+      placeholder={example === undefined ? 'See if it is accepted' : `For example ${example}`}
       value={text}
       onChangeText={setText}
       trailing={<View style={styles.result}>{hasResult && <Badge {...result} />}</View>}

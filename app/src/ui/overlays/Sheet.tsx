@@ -36,7 +36,11 @@ export function Sheet({ isVisible, isFullHeight, ...panelProps }: SheetProps): R
   const bottomSheetProps = {
     enterOffset: { y: SLIDE_DISTANCE },
     containerStyle: [styles.bottomContainer, { paddingTop: insets.top + spacing.xs }],
-    panelStyle: [styles.bottomPanel, isFullHeight && styles.fill, { paddingBottom: insets.bottom }],
+    panelStyle: [
+      styles.bottomPanel,
+      isFullHeight && styles.fullHeight,
+      { paddingBottom: insets.bottom },
+    ],
   };
   const sideSheetProps = {
     enterOffset: { x: SLIDE_DISTANCE },
@@ -85,6 +89,7 @@ export function SheetPanel(props: SheetPanelProps): ReactNode {
 
 const useStyles = createThemedStyles(({ shadows }) => ({
   fill: { flex: 1 },
+  fullHeight: { flexGrow: 1 },
   bottomContainer: { justifyContent: 'flex-end' },
   bottomPanel: {
     borderTopLeftRadius: radii.sheet,

@@ -2,7 +2,8 @@ import { addLanguage, languageCodeSchema, LANGUAGES, listFormLanguages } from '@
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Select, Sheet, Text } from '../../../ui';
+import { CATALOGS } from '../../../formRenderer/i18n/createTranslate';
+import { Notice, Select, Sheet, Text } from '../../../ui';
 import { DoneButton } from '../DoneButton';
 import { useEditorSnapshot, useEditorStore } from '../state/EditorStoreContext';
 import { LanguageRow } from './LanguageRow';
@@ -35,7 +36,11 @@ export function LanguagesSheet(): ReactNode {
 function LanguageFields(): ReactNode {
   const { editDefinition } = useEditorStore();
   const { definition } = useEditorSnapshot();
-  const [, ...translatedLanguages] = listFormLanguages(definition);
+  const languages = listFormLanguages(definition);
+  const translatedLanguages = languages.slice(1);
+  const namesWithoutCatalog = languages
+    .filter((language) => !(language in CATALOGS))
+    .map((language) => LANGUAGES[language].englishName);
   const baseOptions = LANGUAGE_OPTIONS.filter(({ value }) => !translatedLanguages.includes(value));
 
   return (
@@ -63,6 +68,12 @@ function LanguageFields(): ReactNode {
         value={undefined}
         onChange={(language) => editDefinition((current) => addLanguage(current, language))}
       />
+      {namesWithoutCatalog.length > 0 && (
+        <Notice
+          title="Buttons stay in English"
+          message={`The kiosk’s own buttons and error messages aren’t available in ${namesWithoutCatalog.join(' or ')}.`}
+        />
+      )}
     </>
   );
 }
