@@ -1,5 +1,5 @@
 import { escapeIdentifier, type QueryResult } from 'pg';
-import { connectClient } from '../src/database/openDatabase';
+import { connectClient } from '../src/database/connectClient';
 
 export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);

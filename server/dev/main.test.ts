@@ -1,11 +1,14 @@
 import { expect } from 'vitest';
 import { createTestClient } from '../test/createTestClient';
 import { test as baseTest } from '../test/fixtures';
-import { startDevelopmentServer } from '../test/startServerProcess';
+import { startServerProcess } from '../test/startServerProcess';
 
 const test = baseTest
   .extend('serverProcess', { scope: 'file' }, async ({ databaseUrl }, { onCleanup }) => {
-    const serverProcess = await startDevelopmentServer({ DATABASE_URL: databaseUrl });
+    const serverProcess = await startServerProcess(['--import=tsx', 'main.ts'], {
+      cwd: import.meta.dirname,
+      env: { PORT: '0', DATABASE_URL: databaseUrl },
+    });
     onCleanup(serverProcess.stop);
     return serverProcess;
   })

@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
 interface ServerProcess {
   url: string;
@@ -33,13 +32,5 @@ export function startServerProcess(
       }
     });
     exitCode.then((code) => reject(new Error(`exitCode=${code}: ${output}`)), reject);
-  });
-}
-
-/** Runs the development entry point on a free port. */
-export function startDevelopmentServer(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  return startServerProcess(['--import=tsx', 'dev/main.ts'], {
-    cwd: fileURLToPath(new URL('..', import.meta.url)),
-    env: { PORT: '0', ...environment },
   });
 }

@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { noop } from 'es-toolkit';
-import { Client, Pool } from 'pg';
+import { Pool } from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../directories';
+import { connectClient, CONNECTION_TIMEOUT_MILLISECONDS } from './connectClient';
 
-const CONNECTION_TIMEOUT_MILLISECONDS = 5_000;
 const QUERY_TIMEOUT_MILLISECONDS = 8_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -24,21 +24,6 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
   pool.on('error', noop);
   pool.on('connect', (client) => client.on('error', noop));
   return drizzle(pool, DRIZZLE_OPTIONS);
-}
-
-export async function connectClient(databaseUrl: string): Promise<Client> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
-  });
-  await client.connect().catch((cause: NodeJS.ErrnoException) => {
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} ` +
-        `(${cause.message || cause.code}). Start PostgreSQL or correct DATABASE_URL.`,
-      { cause },
-    );
-  });
-  return client;
 }
 
 /** Use this instead of `database.transaction`, which leaks its connection if BEGIN fails. */
