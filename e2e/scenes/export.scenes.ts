@@ -37,6 +37,7 @@ test('export options, progress and failure', async ({ page }) => {
   await exportPage.getText(/\.xlsx$/).waitFor();
   await setQueryParameter(page, 'sqlError', RECORD_QUERY_PATTERN);
   await exportPage.getExportButton().tap();
+  await exportPage.getText('Couldn’t export the file').waitFor();
   await captureScene(page, 'export-failed');
 
   await setQueryParameter(page, 'sqlError', '');
@@ -73,8 +74,15 @@ test('export with the longest texts, without matches, and with a failing query',
   await captureScene(page, 'export-loading');
 });
 
-test('export without responses', async ({ page }) => {
-  await openApp(page, { forms: [{ definition: buildDefinition() }] });
+test('export after Pro expires', async ({ page }) => {
+  await openApp(page, { forms: [{ definition: buildDefinition(), responses: [{ values: {} }] }] });
   await openExport(page, 'Visitor sign-in');
-  await captureScene(page, 'export-empty');
+
+  await page.clock.setSystemTime('2099-01-01');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.getByText('Export is part of Pro').waitFor();
+  await captureScene(page, 'export-locked');
 });

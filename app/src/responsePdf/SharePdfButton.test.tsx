@@ -87,6 +87,6 @@ test('without Pro the button opens the Paywall', async () => {
 
   await pressSharePdf(services);
 
-  expect(await screen.findByRole('button', { name: /subscribe/i })).toBeOnTheScreen();
+  expect(await screen.findByText('What you get with Pro')).toBeOnTheScreen();
   expect(services.sharedFiles).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { XLSX_LIMITS, XlsxLimitError, type XlsxLimit } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProAccess } from '../../entitlement/useProAccess';
 import type { CancellableTask } from '../../queries/useCancellableTask';
 import {
   ActionBar,
@@ -29,6 +30,7 @@ interface ExportActionBarProps {
 }
 
 export function ExportActionBar({ options, rowCount, task }: ExportActionBarProps): ReactNode {
+  const { runWithProAccess } = useProAccess();
   useAnnouncement(task.isRunning ? 'Exporting' : undefined);
   if (task.isRunning) {
     return (
@@ -57,7 +59,7 @@ export function ExportActionBar({ options, rowCount, task }: ExportActionBarProp
         isProminent
         shouldGrow
         isDisabled={rowCount === 0}
-        onPress={() => task.startTask(options)}
+        onPress={() => runWithProAccess(() => task.startTask(options))}
       />
     </ActionBar>
   );

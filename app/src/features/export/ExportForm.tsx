@@ -41,7 +41,6 @@ export function ExportForm({ forms, initialFilter }: ExportFormProps): ReactNode
         </View>
         <ExportPreview
           planQuery={planQuery}
-          hasResponses={forms.some((form) => form.id === filter.formId && form.responseCount > 0)}
           onClearFilters={() => updateOptions({ filter: { formId: filter.formId } })}
         />
       </ScreenContent>

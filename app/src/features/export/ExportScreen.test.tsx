@@ -3,6 +3,7 @@ import { buildDefinition, buildQuestion } from '../../../../domain/test/builders
 import { seedForm } from '../../../dev/sampleData/seedForm';
 import { createTestServices } from '../../../test/createTestServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { deleteResponses } from '../../storage/deleteResponses';
 
 const DEFINITION = buildDefinition({
   questions: [buildQuestion({ id: 'name' }), buildQuestion({ id: 'weight', type: 'number' })],
@@ -117,10 +118,22 @@ test('choosing another form clears the version', async () => {
   expect(await screen.findByRole('button', { name: 'Export 2 responses' })).toBeOnTheScreen();
 });
 
-test('without any response the screen says what to do', async () => {
-  await openExport([[]]);
+test('a form whose responses were deleted has nothing to export', async () => {
+  const { services } = await openExport([[{ ...RECENT_RESPONSE, id: 'r1' }]]);
+  await deleteResponses(services, ['r1']);
+
+  await pressControl('Excel', 'radio');
 
   expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+});
+
+test('the screen locks when Pro expires', async () => {
+  const { services, changeAppState } = await openExport();
+  services.billingProvider.subscription = 'expired';
+
+  await changeAppState('active');
+
+  expect(await screen.findByText('Export is part of Pro')).toBeOnTheScreen();
 });
 
 test('a failed export is reported, and a retry succeeds', async () => {

@@ -2,42 +2,24 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Notice, radii, Skeleton, SkeletonBlock } from '../../../ui';
 import type { ExportPlan } from '../files/exportPlan';
+import { EmptyNotice } from './EmptyNotice';
 import { FileCard } from './FileCard';
 
 const FILE_CARD_HEIGHT = 232;
 
 interface ExportPreviewProps {
   planQuery: UseQueryResult<ExportPlan>;
-  /** Whether the form has responses, whatever the filter. */
-  hasResponses: boolean;
   onClearFilters(): void;
 }
 
 /** The file that the options produce, or the reason why there is none. */
-export function ExportPreview({
-  planQuery,
-  hasResponses,
-  onClearFilters,
-}: ExportPreviewProps): ReactNode {
-  if (!hasResponses) {
-    return (
-      <Notice
-        title="This form has no responses yet"
-        message="Launch its kiosk to collect some, or choose another form."
-      />
-    );
+export function ExportPreview({ planQuery, onClearFilters }: ExportPreviewProps): ReactNode {
+  const plan = planQuery.data;
+  if (plan?.rowCount === 0) {
+    return <EmptyNotice filter={plan.filter} onClearFilters={onClearFilters} />;
   }
-  if (planQuery.data?.rowCount === 0) {
-    return (
-      <Notice
-        title="No responses match"
-        message="Choose other dates or versions."
-        actions={[{ label: 'Clear filters', onPress: onClearFilters }]}
-      />
-    );
-  }
-  if (planQuery.data !== undefined) {
-    return <FileCard plan={planQuery.data} />;
+  if (plan !== undefined) {
+    return <FileCard plan={plan} />;
   }
   if (planQuery.isError) {
     return (
