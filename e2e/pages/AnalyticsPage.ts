@@ -11,6 +11,11 @@ export class AnalyticsPage extends BasePage {
     return this.getControl(title, 'region');
   }
 
+  /** `key` is the first date of a timeline period, or a score of a 0–10 scale. */
+  async tapColumn(key) {
+    await this.page.getByTestId(`column-${key}`).tap();
+  }
+
   /** A bar's accessible name is `<label>: <count>, <percentage>`. */
   getBar(chartTitle, label) {
     return this.getChart(chartTitle).getByRole('button', { name: `${label}: ` });

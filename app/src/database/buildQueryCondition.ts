@@ -1,22 +1,15 @@
 import {
-  ANSWERED_METRIC,
   DROP_OFF_METRIC,
   parseSearchTerms,
   type CounterSelection,
   type ResponseQuery,
 } from '@form-kiosk/domain';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { ANSWER_METRICS_JSON } from './counters';
 import { buildFilterCondition } from './responses';
 import { answers, questionCounts, responses } from './schema';
 
 const LIKE_METACHARACTERS = /[\\%_]/g;
-
-/** The SQL equivalent of `listCategoryKeys`, as a JSON array. */
-const CATEGORY_KEYS = sql`case json_type(${answers.value})
-  when 'object' then ${answers.value} -> 'optionIds'
-  when 'true' then '["yes"]'
-  when 'false' then '["no"]'
-  else json_array(${answers.value}) end`;
 
 /** Returns the condition on `responses` that selects the rows matching `query`. */
 export function buildQueryCondition(query: ResponseQuery): SQL | undefined {
@@ -58,12 +51,9 @@ function buildMetricCondition(questionId: string, metric: string): SQL {
   if (metric === DROP_OFF_METRIC) {
     return eq(responses.dropOffQuestionId, questionId);
   }
-  const answerCondition = and(
-    eq(answers.responseId, responses.id),
-    eq(answers.questionId, questionId),
-    metric === ANSWERED_METRIC
-      ? undefined
-      : sql`exists (select 1 from json_each(${CATEGORY_KEYS}) where atom = ${metric})`,
-  );
-  return sql`exists (select 1 from ${answers} where ${answerCondition})`;
+  return sql`exists (
+    select 1 from ${answers}, json_each(${ANSWER_METRICS_JSON}) as metrics
+    where ${answers.responseId} = ${responses.id}
+      and ${answers.questionId} = ${questionId}
+      and metrics.atom = ${metric})`;
 }

@@ -6,7 +6,7 @@ import {
 } from '@form-kiosk/domain';
 import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { adjustCounters } from './counters';
+import { incrementCounters } from './counters';
 import type { Database, Queryable } from './createDatabase';
 import { getFormVersion } from './formVersions';
 import { answers, pendingResponses, responses } from './schema';
@@ -57,6 +57,6 @@ async function insertResponse(
     const answerRows = response.answers.map((answer) => ({ ...answer, responseId: response.id }));
     await transaction.insert(answers).values(answerRows);
   }
-  await adjustCounters(transaction, response, questions, 1);
+  await incrementCounters(transaction, response, questions);
   return true;
 }

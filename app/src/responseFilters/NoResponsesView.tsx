@@ -29,7 +29,7 @@ export function NoResponsesView({ formId }: { formId: string }): ReactNode {
       return (
         <StateView
           {...stateProps}
-          message="Launch the kiosk and answers will appear here."
+          message="Launch the kiosk and answers will&nbsp;appear&nbsp;here."
           action={{
             label: 'Launch kiosk',
             icon: 'play',

@@ -1,5 +1,5 @@
 import type { LocalDate, ResponseQuery } from '@form-kiosk/domain';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { countResponsesByDate } from '../database/responseSearch';
 import { useServices } from '../services/useServices';
@@ -9,7 +9,6 @@ export interface ResponseCounts {
   countsByDate: Record<LocalDate, number>;
 }
 
-/** While `query` changes or `isEnabled` is false, the data is that of the previous query. */
 export function useResponseCounts(
   query: ResponseQuery,
   isEnabled = true,
@@ -25,6 +24,5 @@ export function useResponseCounts(
       };
     },
     enabled: isEnabled,
-    placeholderData: keepPreviousData,
   });
 }

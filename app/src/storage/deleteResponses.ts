@@ -1,11 +1,8 @@
-import type { FormResponse } from '@form-kiosk/domain';
-import { inArray } from 'drizzle-orm';
-import { chunk, groupBy, uniq } from 'es-toolkit';
-import { adjustCounters, deleteZeroCounters } from '../database/counters';
+import { and, inArray, isNotNull } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import { decrementCounters, deleteZeroCounters } from '../database/counters';
 import type { Queryable } from '../database/createDatabase';
-import { getFormVersion } from '../database/formVersions';
-import { listResponsesByIds } from '../database/responses';
-import { responses } from '../database/schema';
+import { answers, responses } from '../database/schema';
 import { purgeDeletedData } from './purgeDeletedData';
 import type { Storage } from './Storage';
 
@@ -13,31 +10,32 @@ const PAGE_SIZE = 500;
 
 /** Deletes the responses and updates the counters in one transaction, then deletes their files. */
 export async function deleteResponses(storage: Storage, responseIds: string[]): Promise<void> {
-  const attachmentPaths: string[] = [];
+  const attachmentPathsByPage: string[][] = [];
   await storage.database.runTransaction(async (transaction) => {
     const versionIds = new Set<string>();
-    for (const pageIds of chunk(uniq(responseIds), PAGE_SIZE)) {
-      const page = await listResponsesByIds(transaction, pageIds);
-      await decrementCounters(transaction, page);
-      await transaction.delete(responses).where(inArray(responses.id, pageIds));
-      for (const response of page) {
-        versionIds.add(response.versionId);
-        attachmentPaths.push(...response.answers.flatMap((answer) => answer.attachmentPath ?? []));
-      }
+    for (const pageIds of chunk(responseIds, PAGE_SIZE)) {
+      attachmentPathsByPage.push(await listAnswerAttachmentPaths(transaction, pageIds));
+      await decrementCounters(transaction, pageIds);
+      const deletedRows = await transaction
+        .delete(responses)
+        .where(inArray(responses.id, pageIds))
+        .returning({ versionId: responses.versionId });
+      deletedRows.forEach((row) => versionIds.add(row.versionId));
     }
     for (const versionId of versionIds) {
       await deleteZeroCounters(transaction, versionId);
     }
   });
-  await purgeDeletedData(storage, attachmentPaths);
+  await purgeDeletedData(storage, attachmentPathsByPage.flat());
 }
 
-async function decrementCounters(transaction: Queryable, page: FormResponse[]): Promise<void> {
-  const responsesByVersionId = groupBy(page, (response) => response.versionId);
-  for (const [versionId, versionResponses] of Object.entries(responsesByVersionId)) {
-    const { definition } = await getFormVersion(transaction, versionId);
-    for (const response of versionResponses) {
-      await adjustCounters(transaction, response, definition.questions, -1);
-    }
-  }
+async function listAnswerAttachmentPaths(
+  transaction: Queryable,
+  responseIds: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ attachmentPath: answers.attachmentPath })
+    .from(answers)
+    .where(and(inArray(answers.responseId, responseIds), isNotNull(answers.attachmentPath)));
+  return rows.flatMap((row) => row.attachmentPath ?? []);
 }

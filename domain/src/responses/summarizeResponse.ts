@@ -1,8 +1,10 @@
 import { formatAnswer, type Question, type QuestionType } from '../questions';
 import { listSearchableAnswers } from './buildSearchText';
 import { findSearchMatch } from './findSearchMatch';
-import type { SearchTerm } from './parseSearchTerms';
+import { ANSWERED_METRIC } from './listCounterKeys';
+import { parseSearchTerms, type SearchTerm } from './parseSearchTerms';
 import { listAnsweredQuestions, type AnsweredQuestion, type FormResponse } from './response';
+import type { ResponseQuery } from './responseQuery';
 
 const TEXT_TYPES: QuestionType[] = ['short_text', 'long_text'];
 const CONTACT_TYPES: QuestionType[] = ['email', 'phone'];
@@ -12,14 +14,27 @@ const SUBTITLE_ANSWER_COUNT = 2;
 export interface ResponseSummary {
   /** The first text answer, or the first answer if there is none. */
   title: string;
-  /** The answer that matches the search, where the respondent stopped, or further answers. */
+  /** The answer that the list's query selects, where the respondent stopped, or further answers. */
   subtitle: string;
+}
+
+export interface SummaryOptions {
+  searchTerms: SearchTerm[];
+  /** The question whose answer the summary must include. */
+  questionId?: string;
+}
+
+export function buildSummaryOptions({ searchText = '', counter }: ResponseQuery): SummaryOptions {
+  return {
+    searchTerms: parseSearchTerms(searchText),
+    questionId: counter?.metrics.includes(ANSWERED_METRIC) ? counter.questionId : undefined,
+  };
 }
 
 export function summarizeResponse(
   questions: Question[],
   response: FormResponse,
-  searchTerms: SearchTerm[] = [],
+  { searchTerms, questionId }: SummaryOptions = { searchTerms: [] },
 ): ResponseSummary {
   const answered = listAnsweredQuestions(questions, response.answers);
   const titleAnswer =
@@ -29,11 +44,13 @@ export function summarizeResponse(
   const title = titleAnswer === undefined ? 'No answers' : formatPreview(titleAnswer);
   const otherAnswers = response.answers.filter((answer) => answer !== titleAnswer?.answer);
 
-  const matchingText = listSearchableAnswers(questions, otherAnswers)
-    .map(formatPreview)
-    .find((text) => findSearchMatch(text, searchTerms) !== undefined);
-  if (matchingText !== undefined) {
-    return { title, subtitle: matchingText };
+  const selectedAnswer =
+    answered.find((item) => item !== titleAnswer && item.question.id === questionId) ??
+    listSearchableAnswers(questions, otherAnswers).find(
+      (item) => findSearchMatch(formatPreview(item), searchTerms) !== undefined,
+    );
+  if (selectedAnswer !== undefined) {
+    return { title, subtitle: formatPreview(selectedAnswer) };
   }
   const dropOffIndex = questions.findIndex(({ id }) => id === response.dropOffQuestionId);
   if (dropOffIndex !== -1) {

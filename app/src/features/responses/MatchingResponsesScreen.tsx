@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useResponseCounts } from '../../responseFilters/useResponseCounts';
-import { AppBar, formatCount, Screen, spacing, StateView, Text, useLayout } from '../../ui';
+import {
+  AppBar,
+  createThemedStyles,
+  formatCount,
+  Screen,
+  spacing,
+  StateView,
+  Text,
+  useLayout,
+} from '../../ui';
 import { ResponseBrowser } from './ResponseBrowser';
 import { ResponsesMenu } from './ResponsesMenu';
 
@@ -12,7 +21,8 @@ export function MatchingResponsesScreen({
   route,
 }: ScreenProps<'MatchingResponses'>): ReactNode {
   const { query, chartTitle, barLabel } = route.params;
-  const { isShort } = useLayout();
+  const styles = useStyles();
+  const { isExpanded, isShort } = useLayout();
   const counts = useResponseCounts(query).data;
   const lineCount = isShort ? 1 : 2;
   return (
@@ -22,6 +32,7 @@ export function MatchingResponsesScreen({
         onBack={navigation.goBack}
         actions={counts?.totalCount !== 0 && <ResponsesMenu query={query} isFiltered />}
       />
+      {isExpanded && <View style={styles.divider} />}
       <ResponseBrowser
         query={query}
         header={
@@ -47,4 +58,7 @@ export function MatchingResponsesScreen({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 2, paddingTop: spacing.xxs } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.outlineVariant },
+  header: { gap: 2, paddingTop: spacing.xxs },
+}));

@@ -2,6 +2,7 @@ import type { ResponseQuery } from '@form-kiosk/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
 import { useResponseCounts } from '../../responseFilters/useResponseCounts';
 import { createThemedStyles, QueryView, spacing, useLayout } from '../../ui';
@@ -30,6 +31,7 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { gutter, isExpanded, isShort } = useLayout();
+  const insets = useSafeAreaInsets();
   const pages = useResponsePages(query);
   // Counting a search scans every response, so it waits until the first page has loaded.
   const counts = useResponseCounts(query, pages.data !== undefined && !pages.isPlaceholderData);
@@ -41,6 +43,12 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
     ? (responses.find(({ id }) => id === openedId) ?? responses[0])
     : undefined;
   const adjacent = useAdjacentResponses(pages, selectedResponse?.id);
+
+  // The pane's background continues below the home bar, and its content stays above it.
+  const edgeToEdgeStyle = {
+    marginBottom: -insets.bottom,
+    paddingBottom: Math.max(insets.bottom + spacing.xxs, spacing.lg),
+  };
 
   function openResponse(responseId: string): void {
     Keyboard.dismiss();
@@ -85,7 +93,7 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
         </QueryView>
       </View>
       {isExpanded && (
-        <View style={styles.detailPane}>
+        <View style={[styles.detailPane, edgeToEdgeStyle]}>
           {selectedResponse && pages.data && (
             <ResponseDetailPane
               response={selectedResponse}
@@ -113,7 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   detailPane: {
     flex: 1,
     paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.lg,
+    paddingTop: spacing.lg,
     borderLeftWidth: 1,
     borderLeftColor: colors.outlineVariant,
     backgroundColor: colors.background,

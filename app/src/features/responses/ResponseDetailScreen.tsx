@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenContent,
   StateView,
+  useLayout,
 } from '../../ui';
 import { DeleteResponsesDialog } from './DeleteResponsesDialog';
 import { AnswerList } from './detail/AnswerList';
@@ -76,10 +77,14 @@ interface LoadedResponseScreenProps extends Pick<ScreenProps<'ResponseDetail'>, 
 function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
   const { response, versions, query, navigation } = props;
   const styles = useStyles();
+  const { isCompact } = useLayout();
   const adjacent = useAdjacentResponses(useResponsePages(query), response.id);
   const [idsToDelete, setIdsToDelete] = useState<string[]>();
   const version = getResponseVersion(response, versions);
   const showResponse = (responseId: string): void => navigation.setParams({ responseId });
+  const actions = (
+    <ResponseActions responseId={response.id} onDelete={() => setIdsToDelete([response.id])} />
+  );
 
   return (
     <Screen>
@@ -87,7 +92,12 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
         <AppBar
           title="Response"
           onBack={navigation.goBack}
-          actions={<ResponseStepper {...adjacent} variant="plain" onSelect={showResponse} />}
+          actions={
+            <>
+              <ResponseStepper {...adjacent} variant="plain" onSelect={showResponse} />
+              {!isCompact && actions}
+            </>
+          }
         />
         <ScreenContent key={response.id}>
           <ResponseHeading response={response} version={version} />
@@ -96,12 +106,7 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
           </View>
           <ResponseOrigin response={response} versionLabel={version.label} />
         </ScreenContent>
-        <ActionBar>
-          <ResponseActions
-            responseId={response.id}
-            onDelete={() => setIdsToDelete([response.id])}
-          />
-        </ActionBar>
+        {isCompact && <ActionBar>{actions}</ActionBar>}
       </View>
       <DeleteResponsesDialog
         responseIds={idsToDelete}

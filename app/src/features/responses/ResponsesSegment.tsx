@@ -67,7 +67,7 @@ export function ResponsesSegment({ formId }: { formId: string }): ReactNode {
         }
         emptyView={
           <NoMatchesView
-            message="Try fewer words, or another version, date or status."
+            message="Try fewer words or other filters."
             onClearFilters={clearFilters}
           />
         }

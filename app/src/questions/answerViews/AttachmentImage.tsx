@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // The stored PNG is dark ink on white in both themes.
   signature: {
-    maxWidth: 240,
+    maxWidth: 224,
     aspectRatio: SIGNATURE_ASPECT_RATIO,
     backgroundColor: lightColors.surface,
   },

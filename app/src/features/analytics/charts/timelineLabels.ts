@@ -17,12 +17,14 @@ const UNIT_FORMATS: Record<TimelineUnit, UnitFormat> = {
 
 /** At this column width every day is labelled, most with only the day of the month. */
 const MIN_DAY_COLUMN_WIDTH = 36;
+/** A label centred on a column within this width would touch the edge of the screen. */
+const UNLABELLED_END_WIDTH = 16;
 
 export function formatBusiestPeriod(startDate: LocalDate, unit: TimelineUnit): string {
   return `Busiest ${formatDate(startDate, UNIT_FORMATS[unit].busiestPattern)}`;
 }
 
-/** Returns a label for the last period and for as many evenly spaced ones as fit `plotWidth`. */
+/** Returns a label for as many evenly spaced periods as fit `plotWidth`, counted from the end. */
 export function listAxisLabels(
   { unit, periods }: Timeline,
   plotWidth: number,
@@ -32,9 +34,10 @@ export function listAxisLabels(
   const columnWidth = plotWidth / periods.length;
   const isEveryDayLabelled = unit === 'day' && columnWidth >= MIN_DAY_COLUMN_WIDTH;
   const stride = isEveryDayLabelled ? 1 : Math.ceil(axisLabelWidth / columnWidth);
+  const lastLabelIndex = periods.length - 1 - Math.floor(UNLABELLED_END_WIDTH / columnWidth);
 
   return periods.map(({ startDate }, index) => {
-    if ((periods.length - 1 - index) % stride !== 0) {
+    if (plotWidth === 0 || (lastLabelIndex - index) % stride !== 0) {
       return undefined;
     }
     if (unit === 'day' && startDate === today) {

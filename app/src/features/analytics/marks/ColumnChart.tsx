@@ -4,6 +4,7 @@ import { createThemedStyles, formatNumber, spacing, Text } from '../../../ui';
 import { COLUMN_LABEL_HEIGHT, Columns, MAX_AXIS_FONT_SCALE, type Column } from './Columns';
 
 const MIN_PLOT_HEIGHT = 140;
+const MAX_PLOT_HEIGHT = 360;
 const TICK_LABEL_HEIGHT = 16;
 const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
@@ -58,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chart: {
     flexGrow: 1,
     minHeight: MIN_PLOT_HEIGHT,
+    maxHeight: MAX_PLOT_HEIGHT,
     flexDirection: 'row',
     gap: spacing.xs,
     marginTop: COLUMN_LABEL_HEIGHT,

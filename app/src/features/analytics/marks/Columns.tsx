@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { fontFamilies, Text, Touchable } from '../../../ui';
+import { createThemedStyles, fontFamilies, Text, Touchable } from '../../../ui';
 import { MARK_RADIUS, type BarSegment } from './Bar';
 import { useGrowthStyle } from './useGrowthStyle';
 import { useMarkStyles } from './useMarkStyles';
@@ -29,6 +29,7 @@ interface ColumnsProps {
 
 /** Vertical bars that fill their parent. The chart's summary replaces them for screen readers. */
 export function Columns({ columns, maxCount }: ColumnsProps): ReactNode {
+  const styles = useStyles();
   const markStyles = useMarkStyles();
   const growthStyle = useGrowthStyle('y');
   return (
@@ -73,6 +74,7 @@ export function Columns({ columns, maxCount }: ColumnsProps): ReactNode {
 
 /** Centred on its column, and wider than it. */
 function ColumnLabel({ text, kind }: { text: string; kind: 'value' | 'axis' }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={[styles.label, kind === 'axis' && styles.axisLabel]}>
       <Text
@@ -88,7 +90,7 @@ function ColumnLabel({ text, kind }: { text: string; kind: 'value' | 'axis' }): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   stack: {
@@ -102,5 +104,10 @@ const styles = StyleSheet.create({
   top: { borderTopLeftRadius: MARK_RADIUS, borderTopRightRadius: MARK_RADIUS },
   label: { width: LABEL_WIDTH, alignItems: 'center', paddingBottom: 2, pointerEvents: 'none' },
   axisLabel: { position: 'absolute', top: '100%', paddingTop: 6 },
-  valueText: { fontFamily: fontFamilies.semiBold },
-});
+  // The background hides a grid line behind the label.
+  valueText: {
+    paddingHorizontal: 2,
+    fontFamily: fontFamilies.semiBold,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingVertical: spacing.xs },
   texts: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   label: { flex: 1 },
-  percentage: { minWidth: 48, textAlign: 'right' },
+  percentage: { minWidth: 52, textAlign: 'right' },
 });

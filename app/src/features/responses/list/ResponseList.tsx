@@ -1,4 +1,4 @@
-import { getLocalDate, parseSearchTerms } from '@form-kiosk/domain';
+import { buildSummaryOptions, getLocalDate } from '@form-kiosk/domain';
 import type { FormResponse, LocalDate } from '@form-kiosk/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
@@ -26,11 +26,10 @@ interface ResponseListProps {
 
 export function ResponseList(props: ResponseListProps): ReactNode {
   const { loaded, pages, countsByDate, selectedId, header, onOpen, onDelete } = props;
-  const { searchText = '' } = loaded.query;
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [swipedId, setSwipedId] = useState<string>();
   const items = useMemo(() => buildListItems(loaded.responses), [loaded.responses]);
-  const searchTerms = useMemo(() => parseSearchTerms(searchText), [searchText]);
+  const summaryOptions = useMemo(() => buildSummaryOptions(loaded.query), [loaded.query]);
   const dayIndices = useMemo(
     () => items.flatMap((item, index) => (item.kind === 'day' ? [index] : [])),
     [items],
@@ -65,7 +64,7 @@ export function ResponseList(props: ResponseListProps): ReactNode {
         <ResponseRow
           response={item.response}
           versions={loaded.versions}
-          searchTerms={searchTerms}
+          summaryOptions={summaryOptions}
           isSelected={item.key === selectedId}
           hasDivider={item.key !== selectedId && !isAboveSelection}
           onOpen={() => onOpen(item.key)}

@@ -1,5 +1,5 @@
 import { summarizeResponse } from '@form-kiosk/domain';
-import type { FormResponse, FormVersion, SearchTerm } from '@form-kiosk/domain';
+import type { FormResponse, FormVersion, SummaryOptions } from '@form-kiosk/domain';
 import { compact } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 interface ResponseRowProps {
   response: FormResponse;
   versions: FormVersion[];
-  searchTerms: SearchTerm[];
+  summaryOptions: SummaryOptions;
   isSelected: boolean;
   hasDivider: boolean;
   onOpen(): void;
@@ -23,13 +23,14 @@ interface ResponseRowProps {
 }
 
 export function ResponseRow(props: ResponseRowProps): ReactNode {
-  const { response, versions, searchTerms, isSelected, hasDivider } = props;
+  const { response, versions, summaryOptions, isSelected, hasDivider } = props;
+  const { searchTerms } = summaryOptions;
   const styles = useStyles();
   const { gutter } = useLayout();
   const { definition, label: versionLabel } = getResponseVersion(response, versions);
   const { title, subtitle } = useMemo(
-    () => summarizeResponse(definition.questions, response, searchTerms),
-    [definition, response, searchTerms],
+    () => summarizeResponse(definition.questions, response, summaryOptions),
+    [definition, response, summaryOptions],
   );
   const time = formatSubmissionTime(response);
   const isComplete = response.status === 'complete';
@@ -39,7 +40,7 @@ export function ResponseRow(props: ResponseRowProps): ReactNode {
     <Touchable
       testID="response-row"
       label={compact([title, subtitle, time, statusLabel, versionLabel]).join(', ')}
-      accessibilityState={{ selected: isSelected }}
+      accessibilityHint={isSelected ? 'Shown beside the list' : undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={props.onDelete}
       onPress={props.onOpen}

@@ -1,5 +1,11 @@
 import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { createThemedStyles, Icon, spacing, Text, Touchable } from '../../../ui';
 
 /** Wider than any screen, so that a closed row leaves rightward swipes to the iOS back gesture. */
@@ -19,6 +25,9 @@ export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const openedItemId = useRef<string>(undefined);
+  // Padding cancels the translation at the left edge, so the row's title stays readable.
+  const revealedWidth = useSharedValue(0);
+  const paddingStyle = useAnimatedStyle(() => ({ paddingLeft: revealedWidth.get() }));
 
   // The list recycles this component, and the next item must not inherit the open position.
   useLayoutEffect(() => {
@@ -45,23 +54,50 @@ export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
       }}
       onSwipeableWillClose={onClose}
       childrenContainerStyle={styles.content}
-      renderRightActions={() => (
-        <Touchable
-          label="Delete"
-          aria-hidden={!isOpen}
-          disabled={!isOpen}
-          onPress={onDelete}
-          style={styles.action}
-        >
-          <Icon name="trash-can-outline" color="onError" />
-          <Text variant="labelMedium" color="onError">
-            Delete
-          </Text>
-        </Touchable>
+      renderRightActions={(_progress, translation) => (
+        <DeleteAction
+          translation={translation}
+          revealedWidth={revealedWidth}
+          isOpen={isOpen}
+          onDelete={onDelete}
+        />
       )}
     >
-      {children}
+      <Animated.View style={paddingStyle}>{children}</Animated.View>
     </Swipeable>
+  );
+}
+
+interface DeleteActionProps extends Pick<SwipeToDeleteProps, 'isOpen' | 'onDelete'> {
+  translation: SharedValue<number>;
+  /** Follows `translation`, which `Swipeable` passes only to its actions. */
+  revealedWidth: SharedValue<number>;
+}
+
+function DeleteAction({
+  translation,
+  revealedWidth,
+  isOpen,
+  onDelete,
+}: DeleteActionProps): ReactNode {
+  const styles = useStyles();
+  useAnimatedReaction(
+    () => Math.max(0, -translation.get()),
+    (width) => revealedWidth.set(width),
+  );
+  return (
+    <Touchable
+      label="Delete"
+      aria-hidden={!isOpen}
+      disabled={!isOpen}
+      onPress={onDelete}
+      style={styles.action}
+    >
+      <Icon name="trash-can-outline" color="onError" />
+      <Text variant="labelMedium" color="onError">
+        Delete
+      </Text>
+    </Touchable>
   );
 }
 
