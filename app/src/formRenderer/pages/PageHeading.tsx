@@ -1,6 +1,6 @@
 import { countCodePoints } from '@form-kiosk/domain';
 import { clamp } from 'es-toolkit';
-import { useContext, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, type Text } from 'react-native';
 import { motion } from '../../ui';
 import { KioskText } from '../controls/KioskText';
@@ -26,6 +26,7 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
   const { metrics, viewport, layout } = useRenderer();
   const { isInteractive } = useContext(FormHostContext);
   const headingRef = useRef<ComponentRef<typeof Text>>(null);
+  const [width, setWidth] = useState(viewport.width - 2 * layout.gutter);
 
   useEffect(() => {
     const timeout = setTimeout(() => {
@@ -40,7 +41,7 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
   const wordLengths = text.match(WORD)?.map((word) => word.length) ?? [1];
   const wordWidth = Math.max(...wordLengths) * metrics.typeScale[variant][0] * LETTER_WIDTH_RATIO;
   const maxScale = countCodePoints(text) > LONG_TEXT_LENGTHS[variant] ? LONG_TEXT_SCALE : 1;
-  const scale = clamp((viewport.width - 2 * layout.gutter) / wordWidth, MIN_SCALE, maxScale);
+  const scale = clamp(width / wordWidth, MIN_SCALE, maxScale);
 
   return (
     <KioskText
@@ -49,6 +50,7 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
       headingLevel={1}
       scale={scale}
       isCentered={isCentered}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {text}
     </KioskText>

@@ -1,4 +1,4 @@
-import type { AnswerInput, KioskSettings } from '@form-kiosk/domain';
+import type { AnswerError, AnswerInput, KioskSettings, Question } from '@form-kiosk/domain';
 import { useContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -64,9 +64,9 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
     }
   };
 
-  // The scroll area shrinks when the keyboard opens or an error appears. A text field is its end.
-  const revealTextField = (): void => {
-    if (isTypedQuestion(question) && (isKeyboardOpen || error !== undefined)) {
+  // The scroll area shrinks when the keyboard opens or an error appears.
+  const revealControl = (): void => {
+    if ((isKeyboardOpen && isTypedQuestion(question)) || isErrorAtEnd(question, error)) {
       scrollRef.current?.scrollToEnd({ animated: false });
     }
   };
@@ -94,7 +94,7 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
             <PageScrollArea
               ref={scrollRef}
               contentContainerStyle={styles.content}
-              onLayout={revealTextField}
+              onLayout={revealControl}
             >
               <QuestionTitle question={question} isSectionVisible={!isKeyboardOpen} />
               <QuestionInput
@@ -126,6 +126,12 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/** Returns true if the control that corrects `error` is the last one on the page. */
+function isErrorAtEnd(question: Question, error: AnswerError | undefined): boolean {
+  const isOptionMissing = 'options' in question && error?.code === 'required';
+  return error !== undefined && !isOptionMissing && question.type !== 'date';
 }
 
 const useStyles = createRendererStyles(({ layout, insets, isTablet }) => ({

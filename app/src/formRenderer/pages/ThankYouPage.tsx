@@ -105,7 +105,7 @@ const useStyles = createRendererStyles(({ theme, insets, isTablet }) => ({
     justifyContent: 'center',
     gap: isTablet ? spacing.xl : spacing.md,
   },
-  texts: { maxWidth: '100%', gap: spacing.xs },
+  texts: { alignSelf: 'stretch', gap: spacing.xs },
   actions: {
     maxWidth: '100%',
     flexDirection: 'row',

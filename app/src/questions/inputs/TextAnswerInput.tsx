@@ -15,8 +15,7 @@ export function isTypedQuestion(question: Question): boolean {
 
 export function TextAnswerInput(props: InputProps<TypedQuestion>): ReactNode {
   const { question, input, error, onChange, shouldAutoFocus, onSubmitEditing } = props;
-  const isMultiline = question.type === 'long_text';
-  const doesReturnAdvance = onSubmitEditing !== undefined && !isMultiline;
+  const doesReturnAdvance = onSubmitEditing !== undefined && question.type !== 'long_text';
   return (
     <KioskTextInput
       label={question.label}
@@ -24,31 +23,29 @@ export function TextAnswerInput(props: InputProps<TypedQuestion>): ReactNode {
       onChangeText={(text) => onChange(text === '' ? undefined : { kind: 'text', text })}
       hasError={error !== undefined}
       autoFocus={shouldAutoFocus}
-      autoCapitalize={question.type === 'email' ? 'none' : 'sentences'}
-      keyboardType={getKeyboardType(question)}
-      multiline={isMultiline}
-      {...(doesReturnAdvance && {
-        returnKeyType: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing,
-      })}
+      {...getKeyboardProps(question)}
+      {...(doesReturnAdvance && { submitBehavior: 'submit', onSubmitEditing })}
     />
   );
 }
 
-function getKeyboardType(question: TypedQuestion): TextInputProps['keyboardType'] {
+function getKeyboardProps(
+  question: TypedQuestion,
+): Pick<TextInputProps, 'keyboardType' | 'autoCapitalize' | 'multiline'> {
   switch (question.type) {
     case 'short_text':
+      // Most short answers are names. An automatic capital could violate a pattern.
+      return { autoCapitalize: question.pattern ? 'none' : 'words' };
     case 'long_text':
-      return 'default';
+      return { autoCapitalize: 'sentences', multiline: true };
     case 'email':
-      return 'email-address';
+      return { autoCapitalize: 'none', keyboardType: 'email-address' };
     case 'phone':
-      return 'phone-pad';
+      return { keyboardType: 'phone-pad' };
     case 'number': {
       // The numeric keyboard of iOS has no minus sign.
-      const canBeNegative = question.min === undefined || question.min < 0;
-      return canBeNegative && Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+      const needsMinusKey = Platform.OS === 'ios' && (question.min ?? -Infinity) < 0;
+      return { keyboardType: needsMinusKey ? 'numbers-and-punctuation' : 'numeric' };
     }
   }
 }
