@@ -7,6 +7,7 @@ import { test } from '../support/fixtures';
 import { openApp, setQueryParameter } from '../support/openApp';
 
 const RECORD_QUERY_PATTERN = 'json_group_object';
+const ANSWERED_FORM = { definition: buildDefinition(), responses: [{ values: {} }] };
 
 async function openExport(page, title) {
   await new FormsPage(page).selectFormAction(title, 'Responses');
@@ -67,15 +68,16 @@ test('export with the longest texts, without matches, and with a failing query',
   await setQueryParameter(page, 'sqlError', RECORD_QUERY_PATTERN);
   await exportPage.tapControl('Clear filters');
   await captureScene(page, 'export-error');
+});
 
-  await setQueryParameter(page, 'sqlError', '');
-  await setQueryParameter(page, 'sqlHang', RECORD_QUERY_PATTERN);
-  await exportPage.tapControl('Try again');
+test('export while loading', async ({ page }) => {
+  await openApp(page, { forms: [ANSWERED_FORM], sqlHang: RECORD_QUERY_PATTERN });
+  await openExport(page, 'Visitor sign-in');
   await captureScene(page, 'export-loading');
 });
 
 test('export after Pro expires', async ({ page }) => {
-  await openApp(page, { forms: [{ definition: buildDefinition(), responses: [{ values: {} }] }] });
+  await openApp(page, { forms: [ANSWERED_FORM] });
   await openExport(page, 'Visitor sign-in');
 
   await page.clock.setSystemTime('2099-01-01');
