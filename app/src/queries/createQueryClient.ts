@@ -17,8 +17,18 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // The default network mode pauses even local queries while the device is offline.
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
+  removeSettledMutations(queryClient.getMutationCache());
   return queryClient;
+}
+
+/** With a finite `gcTime`, the cache would poll each pending mutation of an unmounted screen. */
+function removeSettledMutations(mutationCache: MutationCache): void {
+  mutationCache.subscribe((event) => {
+    if (event.type === 'updated' && ['success', 'error'].includes(event.action.type)) {
+      mutationCache.remove(event.mutation);
+    }
+  });
 }
