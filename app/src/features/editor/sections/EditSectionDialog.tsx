@@ -36,6 +36,7 @@ export function EditSectionDialog(): ReactNode {
   return (
     <Dialog
       title="Edit section"
+      message="Its questions stay in the form if you remove it."
       isVisible={isVisible}
       onDismiss={closeDialog}
       actions={[
@@ -46,7 +47,7 @@ export function EditSectionDialog(): ReactNode {
       <TextField {...fieldProps} />
       {title !== '' && (
         <Button
-          label="Remove, keep its questions"
+          label="Remove section"
           icon="trash-can-outline"
           variant="destructiveText"
           style={styles.removeButton}
