@@ -2,6 +2,7 @@ import {
   buildDropOffSteps,
   buildTimeline,
   getTotalCount,
+  listQuestionMetrics,
   listQuestionStatistics,
   sumStatusCounts,
 } from '@form-kiosk/domain';
@@ -17,8 +18,8 @@ import type {
   StatusCounts,
   Timeline,
 } from '@form-kiosk/domain';
-import { sql, type SQL } from 'drizzle-orm';
-import { buildCounterCondition } from './counters';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { buildCounterCondition, buildDateCondition } from './counters';
 import type { Queryable } from './createDatabase';
 import { listFormVersions } from './formVersions';
 import { questionCounts, responseCounts } from './schema';
@@ -40,12 +41,12 @@ export async function getAnalytics(
   today: LocalDate,
 ): Promise<Analytics> {
   const versions = await listFormVersions(database, filter.formId);
-  const dailyCounts = await listDailyCounts(database, filter);
-  const counts = await listQuestionCounts(database, filter);
-
   const selectedVersions = versions.filter(
     ({ id }) => filter.versionId === undefined || id === filter.versionId,
   );
+  const dailyCounts = await listDailyCounts(database, filter);
+  const counts = await listQuestionCounts(database, selectedVersions, filter);
+
   const totals = sumStatusCounts(dailyCounts);
   return {
     filter,
@@ -74,11 +75,26 @@ function sumStatus(status: ResponseStatus): SQL<number> {
   return sql`sum(iif(${responseCounts.status} = ${status}, ${responseCounts.count}, 0))`;
 }
 
-function listQuestionCounts(database: Queryable, filter: ResponseFilter): Promise<QuestionCount[]> {
-  const { versionId, questionId, metric, count } = questionCounts;
-  return database
-    .select({ versionId, questionId, metric, count: sql<number>`sum(${count})` })
-    .from(questionCounts)
-    .where(buildCounterCondition(questionCounts, filter))
-    .groupBy(versionId, questionId, metric);
+/** Naming each counter's key lets SQLite seek to the date range instead of scanning every day. */
+async function listQuestionCounts(
+  database: Queryable,
+  versions: FormVersion[],
+  filter: ResponseFilter,
+): Promise<QuestionCount[]> {
+  const keys = versions.flatMap(({ id, definition }) =>
+    definition.questions.flatMap((question) =>
+      listQuestionMetrics(question).map((metric) => [id, question.id, metric]),
+    ),
+  );
+  const condition = and(
+    sql`(version_id, question_id, metric) = (value ->> 0, value ->> 1, value ->> 2)`,
+    buildDateCondition(questionCounts, filter),
+  );
+  const rows = await database.values<[string, string, string, number]>(sql`
+    select value ->> 0, value ->> 1, value ->> 2,
+      (select total(count) from ${questionCounts} where ${condition})
+    from json_each(${JSON.stringify(keys)})`);
+  return rows
+    .map(([versionId, questionId, metric, count]) => ({ versionId, questionId, metric, count }))
+    .filter(({ count }) => count > 0);
 }

@@ -6,7 +6,7 @@ import {
   type KioskThemeName,
   type LocalDate,
 } from '@form-kiosk/domain';
-import { and, between, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, sql, sum } from 'drizzle-orm';
 import { groupBy, range, sumBy } from 'es-toolkit';
 import type { Queryable } from './createDatabase';
 import { forms, formVersions, kioskConfigs, responseCounts } from './schema';
@@ -41,17 +41,19 @@ export async function listFormSummaries(
     .from(forms)
     .leftJoin(kioskConfigs, eq(kioskConfigs.formId, forms.id))
     .orderBy(desc(forms.updatedAt), desc(forms.id));
+  const versionResponseCount = database
+    .select({ count: sum(responseCounts.count) })
+    .from(responseCounts)
+    .where(eq(responseCounts.versionId, formVersions.id));
   const versionRows = await database
     .select({
       id: formVersions.id,
       formId: formVersions.formId,
       number: formVersions.number,
       deviceName: formVersions.deviceName,
-      responseCount: sql<number>`coalesce(sum(${responseCounts.count}), 0)`,
+      responseCount: sql<number>`coalesce(${versionResponseCount}, 0)`,
     })
     .from(formVersions)
-    .leftJoin(responseCounts, eq(responseCounts.versionId, formVersions.id))
-    .groupBy(formVersions.id)
     .orderBy(formVersions.number, formVersions.publishedAt, formVersions.id);
   const recentRows = await database
     .select()

@@ -190,3 +190,13 @@ test('after the matches of a search are deleted, every bar still lists its count
   const { barCounts, listedCounts } = await listBarCounts(database, formId);
   expect(listedCounts).toEqual(barCounts);
 });
+
+test('analytics count the responses of all languages together', async () => {
+  const seeds = ['en', 'de', 'ar'].map((language) => ({ language, values: { wifi: true } }));
+  const { database, formId } = await seedResponses(seeds);
+
+  const { questions } = await getAnalytics(database, { formId }, TODAY);
+
+  const { categories } = questions.find(({ question }) => question.id === 'wifi');
+  expect(categories.map(({ count }) => count)).toEqual([3, 0]);
+});

@@ -7,7 +7,7 @@ import { listResponsesByIds } from './responses';
 import { questionCounts, responseCounts, responses } from './schema';
 
 const PAGE_SIZE = 40;
-const NEWEST_FIRST = [responses.localDate, responses.submittedAt, responses.id].map(desc);
+export const NEWEST_FIRST = [responses.localDate, responses.submittedAt, responses.id].map(desc);
 
 /** The sort key of the last response of the previous page. */
 export type ResponseCursor = Pick<FormResponse, 'id' | 'submittedAt'> & { localDate: LocalDate };
@@ -82,7 +82,10 @@ export function countResponsesByDate(
     .groupBy(table.localDate);
 }
 
-function buildNextPageCondition(query: ResponseQuery, cursor: ResponseCursor): SQL | undefined {
+export function buildNextPageCondition(
+  query: ResponseQuery,
+  cursor: ResponseCursor,
+): SQL | undefined {
   return and(
     // With the original `endDate`, SQLite could seek to it and scan every earlier page again.
     buildQueryCondition({ ...query, endDate: undefined }),

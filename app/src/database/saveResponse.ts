@@ -4,12 +4,14 @@ import {
   type FormResponse,
   type Question,
 } from '@form-kiosk/domain';
-import { eq } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { inArray, sql } from 'drizzle-orm';
+import { chunk, groupBy, uniqBy } from 'es-toolkit';
 import { incrementCounters } from './counters';
 import type { Database, Queryable } from './createDatabase';
 import { getFormVersion } from './formVersions';
 import { answers, pendingResponses, responses } from './schema';
+
+const PAGE_SIZE = 250;
 
 /**
  * Stores `response`, updates the counters and deletes its pending row, in one transaction.
@@ -21,42 +23,57 @@ export async function saveResponse(database: Database, response: FormResponse): 
 
 /** `saveResponse` for a batch, in one transaction. Returns the number of new responses. */
 export function saveResponses(database: Database, batch: FormResponse[]): Promise<number> {
-  const responsesByVersionId = groupBy(batch, (response) => response.versionId);
+  const uniqueResponses = uniqBy(batch, (response) => response.id);
+  const responsesByVersionId = groupBy(uniqueResponses, (response) => response.versionId);
   return database.runTransaction(async (transaction) => {
     let insertedCount = 0;
     for (const [versionId, versionResponses] of Object.entries(responsesByVersionId)) {
       const { definition } = await getFormVersion(transaction, versionId);
-      for (const response of versionResponses) {
-        const isInserted = await insertResponse(transaction, response, definition.questions);
-        insertedCount += Number(isInserted);
+      for (const page of chunk(versionResponses, PAGE_SIZE)) {
+        const newResponses = await insertResponseRows(transaction, page, definition.questions);
+        await insertAnswerRows(transaction, newResponses);
+        await incrementCounters(transaction, newResponses, definition.questions);
+        insertedCount += newResponses.length;
       }
     }
     return insertedCount;
   });
 }
 
-async function insertResponse(
+/** Deletes the pending rows of `page`, and returns the responses that were not stored before. */
+async function insertResponseRows(
   transaction: Queryable,
-  response: FormResponse,
+  page: FormResponse[],
   questions: Question[],
-): Promise<boolean> {
-  await transaction.delete(pendingResponses).where(eq(pendingResponses.id, response.id));
+): Promise<FormResponse[]> {
+  const responseIds = page.map((response) => response.id);
+  await transaction.delete(pendingResponses).where(inArray(pendingResponses.id, responseIds));
+
+  const rows = page.map((response) => ({
+    ...response,
+    localDate: getLocalDate(response.submittedAt, response.utcOffsetMinutes),
+    searchText: buildSearchText(questions, response.answers),
+  }));
   const insertedRows = await transaction
     .insert(responses)
-    .values({
-      ...response,
-      localDate: getLocalDate(response.submittedAt, response.utcOffsetMinutes),
-      searchText: buildSearchText(questions, response.answers),
-    })
+    .values(rows)
     .onConflictDoNothing()
     .returning({ id: responses.id });
-  if (insertedRows.length === 0) {
-    return false;
-  }
-  if (response.answers.length > 0) {
-    const answerRows = response.answers.map((answer) => ({ ...answer, responseId: response.id }));
-    await transaction.insert(answers).values(answerRows);
-  }
-  await incrementCounters(transaction, response, questions);
-  return true;
+  const insertedIds = new Set(insertedRows.map((row) => row.id));
+  return page.filter((response) => insertedIds.has(response.id));
+}
+
+async function insertAnswerRows(transaction: Queryable, page: FormResponse[]): Promise<void> {
+  const rows = page.flatMap((response) =>
+    response.answers.map(({ questionId, value, attachmentPath }) => [
+      response.id,
+      questionId,
+      JSON.stringify(value),
+      attachmentPath,
+    ]),
+  );
+  // One JSON parameter keeps any number of answers within SQLite's parameter limit.
+  await transaction.run(sql`insert into ${answers} (response_id, question_id, value, attachment_path)
+    select value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    from json_each(${JSON.stringify(rows)})`);
 }

@@ -1,6 +1,6 @@
 import { and, inArray, isNotNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import { decrementCounters, deleteZeroCounters } from '../database/counters';
+import { decrementCounters, deleteEmptyCounters } from '../database/counters';
 import type { Queryable } from '../database/createDatabase';
 import { answers, responses } from '../database/schema';
 import { purgeDeletedData } from './purgeDeletedData';
@@ -23,7 +23,7 @@ export async function deleteResponses(storage: Storage, responseIds: string[]): 
       deletedRows.forEach((row) => versionIds.add(row.versionId));
     }
     for (const versionId of versionIds) {
-      await deleteZeroCounters(transaction, versionId);
+      await deleteEmptyCounters(transaction, versionId);
     }
   });
   await purgeDeletedData(storage, attachmentPathsByPage.flat());

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildFormResponse, buildOptions, buildQuestion } from '../../test/builders';
 import { listCounterKeys } from '../responses';
+import { requireAnswer } from '../templates/defineTemplate';
 import { buildDropOffSteps } from './buildDropOffSteps';
 import { listQuestionStatistics } from './listQuestionStatistics';
 import {
@@ -162,4 +163,17 @@ test('a removed question keeps its drop-offs, without a number', () => {
     { questionNumber: 1, dropOffCount: 0 },
     { questionNumber: undefined, dropOffCount: 1 },
   ]);
+});
+
+test('a question that a condition hides is not a drop-off', () => {
+  const questions = [
+    buildQuestion({ id: 'allergies', type: 'yes_no' }),
+    buildQuestion({ id: 'details', condition: requireAnswer('allergies', 'yes') }),
+    buildQuestion({ id: 'notes' }),
+  ];
+  const responses = [{ ...stopAt('notes'), values: { allergies: false } }];
+
+  const steps = buildDropOffSteps(...buildHistory({ questions, responses }), 1);
+
+  expect(steps.map(({ dropOffCount }) => dropOffCount)).toEqual([0, 0, 1]);
 });

@@ -1,4 +1,4 @@
-import { listCategoryKeys, type Question } from '../questions';
+import { listCategories, listCategoryKeys, type Question } from '../questions';
 import { listAnsweredQuestions, type FormResponse } from './response';
 
 /** Metrics that are not category keys. No category key contains a colon. */
@@ -9,6 +9,11 @@ export interface CounterKey {
   questionId: string;
   /** `ANSWERED_METRIC`, `DROP_OFF_METRIC` or a category key. */
   metric: string;
+}
+
+/** Returns every metric that a counter of `question` can have. */
+export function listQuestionMetrics(question: Question): string[] {
+  return [ANSWERED_METRIC, DROP_OFF_METRIC, ...listCategories(question).map(({ key }) => key)];
 }
 
 /** Returns each question counter to which `response` contributes 1. */

@@ -4,6 +4,7 @@ import { buildDefinition, buildOptions, buildQuestion } from '../../../../domain
 import { seedForm } from '../../../dev/sampleData/seedForm';
 import { createTestServices } from '../../../test/createTestServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { renderWithSubscription } from '../../../test/renderWithSubscription';
 import { TABLET_SIZE } from '../../../test/simulateDevice';
 
 const definition = buildDefinition({
@@ -27,6 +28,15 @@ async function renderAnalytics({ seed = { definition, responses: RESPONSES }, ..
   await pressControl('Analytics', 'tab');
   return app;
 }
+
+test('without Pro, Analytics is locked', async () => {
+  await renderWithSubscription('free');
+  await pressControl(/^Lobby, /);
+
+  await pressControl('Analytics', 'tab');
+
+  expect(await screen.findByText('Analytics is part of Pro')).toBeOnTheScreen();
+});
 
 test('a form without responses shows the empty state', async () => {
   await renderAnalytics({ seed: { definition } });

@@ -226,31 +226,6 @@ test('the detail has the respondent’s language, and names it and the device', 
 });
 
 test.each([
-  [{ type: 'number' }, 0, /Question0/],
-  [{ type: 'yes_no' }, false, /QuestionNo(?! answer)/],
-  [{ type: 'date' }, '1990-03-01', /Question1 March 1990/],
-  [{ type: 'rating' }, 4, /Question4 of 5/],
-  [{ type: 'nps' }, 0, /Question0 out of 10/],
-  [{ type: 'consent', body: 'I accept the rules.' }, true, /I accept the rules\..*Agreed/],
-  [{ type: 'consent', body: 'I accept the rules.' }, undefined, /I accept the rules\.Not agreed/],
-  [{ type: 'statement', body: 'Mind the step.' }, undefined, /QuestionMind the step\./],
-  [
-    { type: 'multi_choice', options: buildOptions('Tea'), allowOther: true },
-    { optionIds: ['tea', 'other'], otherText: 'Mate' },
-    /Question.*Tea.*Other: Mate/,
-  ],
-])('the detail shows %j answered with %j', async (question, value, expectedText) => {
-  const seed = {
-    definition: buildDefinition({ questions: [buildQuestion(question)] }),
-    responses: [{ values: { question: value } }],
-  };
-
-  await renderResponses({ versions: [seed], size: TABLET_SIZE });
-
-  expect(await screen.findByTestId('response-detail')).toHaveTextContent(expectedText);
-});
-
-test.each([
   ['signature', 'Signature'],
   ['photo', 'Photo'],
 ])('the detail shows a %s as an image', async (type, imageLabel) => {

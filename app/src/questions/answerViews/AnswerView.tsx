@@ -36,12 +36,18 @@ export function AnswerView({ question, answer }: AnsweredQuestion): ReactNode {
       return <AnswerText text={`${text} out of 10`} />;
     case 'signature':
     case 'photo':
-      return <AttachmentImage kind={question.type} attachmentPath={attachmentPath} />;
+      return (
+        attachmentPath !== null && (
+          <AttachmentImage kind={question.type} attachmentPath={attachmentPath} />
+        )
+      );
     case 'consent':
       return (
         <>
           <CheckedText text="Agreed" />
-          <AttachmentImage kind="signature" attachmentPath={attachmentPath} />
+          {attachmentPath !== null && (
+            <AttachmentImage kind="signature" attachmentPath={attachmentPath} />
+          )}
         </>
       );
     case 'statement':

@@ -7,15 +7,12 @@ import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface AttachmentImageProps {
   kind: 'signature' | 'photo';
-  attachmentPath: string | null;
+  attachmentPath: string;
 }
 
 export function AttachmentImage({ kind, attachmentPath }: AttachmentImageProps): ReactNode {
   const styles = useStyles();
   const { data: uri, isError, refetch } = useAttachmentUri(attachmentPath);
-  if (attachmentPath === null) {
-    return null;
-  }
   if (isError) {
     const retryAction = { label: 'Try again', onPress: () => void refetch() };
     return <Notice tone="error" title={`Couldn’t load this ${kind}`} actions={[retryAction]} />;
