@@ -29,7 +29,7 @@ async function restartApp({ services, changeAppState, unmount }) {
 }
 
 function waitForEditorExit() {
-  return waitFor(() => expect(screen.queryByText('Add question')).toBeNull());
+  return waitFor(() => expect(screen.queryByText('Add question')).not.toBeOnTheScreen());
 }
 
 describe('Save', () => {
@@ -64,6 +64,14 @@ describe('Save', () => {
         { type: 'email', label: 'Work email' },
       ],
     });
+  });
+
+  test('a trailing space is not stored', async () => {
+    const { saveAndLoadDraft } = await renderEditor();
+
+    await enterText('Form title', 'Lobby ');
+
+    expect((await saveAndLoadDraft()).title).toBe('Lobby');
   });
 
   test.each(['Save', 'Publish'])('a failed %s keeps the edits for a retry', async (action) => {
@@ -174,7 +182,7 @@ describe('unsaved edits', () => {
 
     await pressControl('Back');
 
-    expect(screen.queryByText('Add question')).toBeNull();
+    expect(screen.queryByText('Add question')).not.toBeOnTheScreen();
   });
 
   test.each([
@@ -246,6 +254,6 @@ describe('after the app is killed in the background', () => {
     await pressControl('Discard');
     await pressControl('Discard edits');
 
-    await waitFor(() => expect(screen.queryByText(/^Unsaved edits/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Unsaved edits/)).not.toBeOnTheScreen());
   });
 });

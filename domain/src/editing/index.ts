@@ -10,3 +10,4 @@ export * from './patternPresets';
 export * from './questionEdits';
 export * from './sectionEdits';
 export * from './translationEdits';
+export * from './trimFormTexts';

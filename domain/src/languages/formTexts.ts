@@ -58,7 +58,7 @@ export function translateDefinition(
   return mapFormTexts(definition, (text) => translateText(translation, text.key, text.sourceText));
 }
 
-function mapFormTexts(definition: FormDefinition, mapText: MapText): FormDefinition {
+export function mapFormTexts(definition: FormDefinition, mapText: MapText): FormDefinition {
   const { title, description, questions } = definition;
   return {
     ...definition,

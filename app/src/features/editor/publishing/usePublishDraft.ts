@@ -1,4 +1,4 @@
-import { listPublishProblems, removeUnusedTranslations } from '@form-kiosk/domain';
+import { listPublishProblems, removeUnusedTranslations, trimFormTexts } from '@form-kiosk/domain';
 import { useMutation } from '@tanstack/react-query';
 import { publishForm } from '../../../database/formVersions';
 import { useServices } from '../../../services/useServices';
@@ -33,7 +33,7 @@ export function usePublishDraft({ onPublished }: { onPublished(): void }): Draft
       openOverlay({ kind: 'problems' });
       return;
     }
-    editDefinition(removeUnusedTranslations);
+    editDefinition((definition) => removeUnusedTranslations(trimFormTexts(definition)));
     mutate();
   }
 

@@ -1,3 +1,4 @@
+import { trimFormTexts } from '@form-kiosk/domain';
 import { useMutation } from '@tanstack/react-query';
 import { saveDraft } from '../../../database/forms';
 import { useServices } from '../../../services/useServices';
@@ -20,7 +21,7 @@ export function formatWriteError(verb: 'save' | 'publish'): string {
 
 export function useSaveDraft(): DraftWrite {
   const { database, clock } = useServices();
-  const { state } = useEditorStore();
+  const { state, editDefinition } = useEditorStore();
   const { formId } = useStoredForm();
   const showSnackbar = useSnackbar();
   const { mutate, isPending, isError, reset } = useMutation({
@@ -29,7 +30,10 @@ export function useSaveDraft(): DraftWrite {
     onSuccess: () => showSnackbar('Draft saved'),
   });
   return {
-    run: () => mutate(),
+    run() {
+      editDefinition(trimFormTexts);
+      mutate();
+    },
     isBusy: isPending,
     error: isError ? formatWriteError('save') : undefined,
     clearError: reset,
