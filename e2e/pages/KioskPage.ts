@@ -1,4 +1,4 @@
-import { dragTouch, getCenter } from '../support/dragTouch';
+import { getCenter } from '../support/dragTouch';
 import { RespondentPage } from './RespondentPage';
 
 const HOLD_DURATION_MILLISECONDS = 3_000;
@@ -35,14 +35,16 @@ export class KioskPage extends RespondentPage {
 
   /** Holds the hidden corner until the PIN prompt or, without a PIN, the Forms list appears. */
   async holdExitCorner({ hasFakeClock = false } = {}) {
-    await dragTouch(this.page, [await getCenter(this.getExitCorner())], {
-      onTouchStart: async () => {
-        if (hasFakeClock) {
-          await this.page.clock.runFor(HOLD_DURATION_MILLISECONDS);
-        }
-        await this.getPinPrompt().or(this.getFormsHeading()).waitFor();
-      },
-    });
+    const session = await this.page.context().newCDPSession(this.page);
+    const touchPoints = [await getCenter(this.getExitCorner())];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    if (hasFakeClock) {
+      await this.page.clock.runFor(HOLD_DURATION_MILLISECONDS);
+    }
+    await this.getPinPrompt().or(this.getFormsHeading()).waitFor();
+    // Unlike a device, a browser turns `touchEnd` into a click on whatever is now under the finger.
+    await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+    await session.detach();
   }
 
   async enterPin(digits) {
