@@ -1,4 +1,5 @@
 import { FORM_TEMPLATES, MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
+import { recordBackup } from '../../src/database/formBackups';
 import { updatePreferences } from '../../src/database/preferences';
 import type { AppServices } from '../../src/services/AppServices';
 import { generateResponses } from './generateResponses';
@@ -44,12 +45,11 @@ const SAMPLE_FORMS: (FormSeed & { responseCount: number })[] = [
 
 export async function seedSampleData(services: AppServices): Promise<void> {
   const now = services.clock.getTime();
-  await updatePreferences(services.database, {
-    deviceName: 'Front desk',
-    lastBackupAt: now - MILLISECONDS_PER_DAY,
-  });
+  await updatePreferences(services.database, { deviceName: 'Front desk' });
   for (const [index, { responseCount, ...seed }] of SAMPLE_FORMS.entries()) {
     const responses = generateResponses(seed.definition, responseCount, now);
-    await seedForm(services, { ...seed, responses, updatedAt: now - index * MILLISECONDS_PER_DAY });
+    const updatedAt = now - index * MILLISECONDS_PER_DAY;
+    const { formId } = await seedForm(services, { ...seed, responses, updatedAt });
+    await recordBackup(services.database, [formId], now - MILLISECONDS_PER_DAY);
   }
 }

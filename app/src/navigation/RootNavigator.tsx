@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { usePeriodicRetention } from '../features/backup/retention/usePeriodicRetention';
 import { KioskModeSwitch } from '../features/kiosk/KioskModeSwitch';
 import { useEntitlementSync } from '../entitlement/useEntitlementSync';
 import { usePreferences } from '../queries/usePreferences';
@@ -10,6 +11,7 @@ import { AdminNavigator } from './AdminNavigator';
 export function RootNavigator(): ReactNode {
   const { appearance } = usePreferences();
   useEntitlementSync();
+  usePeriodicRetention();
   return (
     <ThemeProvider appearance={appearance}>
       <OverlayExitProvider>

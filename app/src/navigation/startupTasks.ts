@@ -1,3 +1,4 @@
+import { runRetention } from '../features/backup/retention/runRetention';
 import { purgeExpiredDrafts } from '../features/drafting/recent/purgeExpiredDrafts';
 import { closeKioskWithoutPin, recoverKioskResponses } from '../features/kiosk/restartRecovery';
 import type { AppServices } from '../services/AppServices';
@@ -9,6 +10,7 @@ export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   recoverKioskResponses,
   closeKioskWithoutPin,
   purgeExpiredDrafts,
+  runRetention,
   deleteOrphanedAttachments,
   (services) => purgeDeletedData(services, []),
 ];

@@ -4,6 +4,7 @@ import type { Database } from '../database/createDatabase';
 import { openDatabase } from '../database/openDatabase';
 import { getPreferences, updatePreferences } from '../database/preferences';
 import { ATTACHMENT_DIRECTORY, resolveDataPath } from '../storage/attachments';
+import { TemporaryDirectoryLock } from '../storage/TemporaryDirectoryLock';
 import type { Services } from './Services';
 
 const UUID_BYTE_COUNT = 16;
@@ -11,6 +12,7 @@ const UUID_BYTE_COUNT = 16;
 export interface AppServices extends Services {
   database: Database;
   generateId: GenerateId;
+  temporaryDirectoryLock: TemporaryDirectoryLock;
 }
 
 /** Creates the app's directories, and opens and migrates the database. */
@@ -29,5 +31,6 @@ export async function openAppServices(services: Services): Promise<AppServices> 
     const suffix = generateId().slice(-4).toUpperCase();
     await updatePreferences(database, { deviceName: `${deviceInfo.getModelName()} ${suffix}` });
   }
-  return { ...services, database, generateId };
+  const temporaryDirectoryLock = new TemporaryDirectoryLock(clock);
+  return { ...services, database, generateId, temporaryDirectoryLock };
 }

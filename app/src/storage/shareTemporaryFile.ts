@@ -19,6 +19,7 @@ export async function shareTemporaryFile(
   const { files, clock, shareSheet, generateId } = services;
   const parentDirectory = `${files.temporaryDirectory}/shared`;
   const outputDirectory = `${parentDirectory}/${clock.getTime()}_${generateId()}`;
+  const releaseLock = await services.temporaryDirectoryLock.acquireShared();
   let isInUse = false;
   try {
     await files.createDirectory(outputDirectory);
@@ -30,6 +31,7 @@ export async function shareTemporaryFile(
     isInUse = Platform.OS === 'android';
     return outcome;
   } finally {
+    releaseLock();
     if (!isInUse) {
       await files
         .deletePath(outputDirectory)

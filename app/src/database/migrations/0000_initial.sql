@@ -41,6 +41,12 @@ CREATE TABLE `preferences` (
 	`value_json` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `form_backups` (
+	`form_id` text PRIMARY KEY NOT NULL,
+	`backed_up_at` integer NOT NULL,
+	FOREIGN KEY (`form_id`) REFERENCES `forms`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `form_versions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`form_id` text NOT NULL,

@@ -57,6 +57,14 @@ export const retentionPolicies = sqliteTable('retention_policies', {
   lastRunAt: integer().notNull(),
 });
 
+/** The time of the last backup that holds a form's responses. */
+export const formBackups = sqliteTable('form_backups', {
+  formId: text()
+    .primaryKey()
+    .references(() => forms.id, { onDelete: 'cascade' }),
+  backedUpAt: integer().notNull(),
+});
+
 /** The editor's recovery copy. It has no foreign key, because a new form has no row until Save. */
 export const unsavedEdits = sqliteTable('unsaved_edits', {
   formId: text().primaryKey(),

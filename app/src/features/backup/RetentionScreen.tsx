@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { AppBar, Screen } from '../../ui';
+import { QueryView } from '../../ui';
+import { FormTaskScreen } from './FormTaskScreen';
+import { RetentionForm } from './retention/RetentionForm';
+import { useRetentionStates } from './retention/useRetentionStates';
+import { TaskSkeleton } from './TaskSkeleton';
 
-export function RetentionScreen({ navigation, route }: ScreenProps<'Retention'>): ReactNode {
+export function RetentionScreen({ route }: ScreenProps<'Retention'>): ReactNode {
+  const statesQuery = useRetentionStates();
   return (
-    <Screen>
-      <AppBar title={route.name} onBack={navigation.goBack} />
-    </Screen>
+    <FormTaskScreen formId={route.params.formId}>
+      {(form) => (
+        <QueryView query={statesQuery} subject="auto-delete" skeleton={<TaskSkeleton />}>
+          {(states) => (
+            <RetentionForm form={form} state={states.find(({ formId }) => formId === form.id)} />
+          )}
+        </QueryView>
+      )}
+    </FormTaskScreen>
   );
 }

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Badge, ListRow, ListSection } from '../../../ui';
+import type { FormChange } from '../files/planRestore';
+import { describeFormChange, hasAdditions } from './describeChanges';
+
+export function ChangeList({ changes }: { changes: FormChange[] }): ReactNode {
+  return (
+    <ListSection title="What will change" isOutlined>
+      {changes.map((change) => (
+        <ListRow
+          key={change.form.id}
+          title={change.form.title}
+          description={describeFormChange(change)}
+          trailing={<ChangeBadge change={change} />}
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+function ChangeBadge({ change }: { change: FormChange }): ReactNode {
+  if (change.isNewForm) {
+    return <Badge label="New form" tone="success" icon="plus" />;
+  }
+  return hasAdditions(change) ? (
+    <Badge label="Merge" tone="success" icon="call-merge" />
+  ) : (
+    <Badge label="No change" />
+  );
+}
