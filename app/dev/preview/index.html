@@ -29,6 +29,23 @@
       [data-testid='drag-handle'] {
         touch-action: none;
       }
+      /* Gives the browser's switch the proportions of the native one: root, track, thumb. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+      }
+      div:has(> input[role='switch']) > :first-child {
+        height: 100%;
+        border-radius: 14px !important;
+      }
+      div:has(+ input[role='switch']) {
+        top: 4px;
+        translate: 4px;
+        scale: 1.2;
+      }
+      div:has(+ input[role='switch']:checked) {
+        translate: -4px;
+      }
       #second-tab-message {
         margin: 40vh 24px;
         font: 18px sans-serif;
