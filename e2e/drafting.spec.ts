@@ -45,7 +45,7 @@ test('drafting on the device makes no network request', { tag: '@phone' }, async
 test('consent and a download lead to a draft', { tag: '@phone' }, async ({ page }) => {
   const drafting = await openDrafting(page, { model: 'consent_required' });
 
-  await drafting.tapControl('Turn on on-device AI');
+  await drafting.tapControl('Allow on-device AI');
   await drafting.tapControl('Download model');
   await drafting.submitPrompt(SIGN_IN_PROMPT);
 

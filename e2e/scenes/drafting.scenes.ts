@@ -63,7 +63,7 @@ test('Android consent and download', async ({ page }) => {
   });
   await captureScene(page, 'drafting-consent');
 
-  await drafting.tapControl('Turn on on-device AI');
+  await drafting.tapControl('Allow on-device AI');
   await drafting.tapControl('Download model');
   await page.getByRole('alert').waitFor();
   await captureScene(page, 'drafting-download-error');

@@ -8,7 +8,7 @@ import {
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
-import { AppBar, formatNumber, Screen } from '../../ui';
+import { AppBar, formatNumber, Screen, useLayout } from '../../ui';
 import { AcceptButton } from './layout/AcceptButton';
 import { DiscardTextGuard } from './layout/DiscardTextGuard';
 import { DraftButton } from './layout/DraftButton';
@@ -32,6 +32,7 @@ export function BuildFromTextScreen({
   const initialText = route.params?.text ?? '';
   const [text, setText] = useState(initialText);
   const [{ form, error }, setResult] = useState<BuildResult>({});
+  const { isExpanded } = useLayout();
   const inputRef = useRef<DraftInputHandle>(null);
 
   function changeText(newText: string): void {
@@ -64,19 +65,21 @@ export function BuildFromTextScreen({
       <DraftLayout
         scrollKey={`${form !== undefined} ${error}`}
         input={
-          <DraftInput
-            ref={inputRef}
-            title="Paste your form"
-            subtitle="From a document, a PDF or an email. Or list the fields in one sentence."
-            placeholder={PLACEHOLDER}
-            note="Works offline. Your text never leaves this device."
-            value={text}
-            maxLength={LIMITS.pastedTextLength}
-            error={error}
-            hasLongText
-            isCollapsed={form !== undefined}
-            onChange={changeText}
-          />
+          (isExpanded || form === undefined) && (
+            <DraftInput
+              ref={inputRef}
+              title="Paste your form"
+              subtitle="From a document, a PDF or an email. Or list the fields in one sentence."
+              placeholder={PLACEHOLDER}
+              note="Works offline. Your text never leaves this device."
+              value={text}
+              maxLength={LIMITS.pastedTextLength}
+              error={error}
+              hasLongText
+
+              onChange={changeText}
+            />
+          )
         }
         notice={form && <UnparsedLinesNotice form={form} />}
         actions={actions}

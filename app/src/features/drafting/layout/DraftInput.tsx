@@ -35,7 +35,7 @@ interface DraftInputProps {
   /** Uses the body text size on a wide screen too, for a whole questionnaire. */
   hasLongText?: boolean;
   /** Gives the space to the draft below. It has no effect on a wide screen. */
-  isCollapsed: boolean;
+  isCollapsed?: boolean;
   isReadOnly?: boolean;
   onChange(value: string): void;
 }
@@ -68,7 +68,7 @@ export function DraftInput(props: DraftInputProps): ReactNode {
             error !== undefined && fieldStyles.invalidBox,
           ]}
         >
-          <View style={[styles.growing, { height: spacing.md + lineCount * lineHeight }]}>
+          <View style={[styles.textArea, { height: lineCount * lineHeight }]}>
             <TextInput
               ref={props.ref}
               label={title}
@@ -126,16 +126,16 @@ function InputStatus(
 const useStyles = createThemedStyles(() => ({
   section: { gap: spacing.lg },
   growing: { flexGrow: 1 },
+  textArea: { flexGrow: 1, marginTop: spacing.md },
   heading: { gap: spacing.xxs },
   box: { flexGrow: 1, flexDirection: 'column', alignItems: 'stretch', borderRadius: radii.card },
 
   input: {
     ...typography.bodyLarge,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: 0,
+    paddingVertical: 0,
   },
-  largeInput: { ...typography.prompt, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  largeInput: { ...typography.prompt, paddingHorizontal: spacing.lg },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,6 +26,8 @@ export function ModelStatusView(props: ModelStatusViewProps): ReactNode {
   const download = useMutation({
     mutationFn: () => onDeviceModel.downloadModel(setFraction),
     onSettled: () => setFraction(undefined),
+    // With the default of 0, a download that outlives the screen restarts a 0 ms timer until it ends.
+    gcTime: Infinity,
   });
   const reason = download.isPending ? 'downloading' : props.reason;
   const { title, message } = AVAILABILITY_TEXTS[reason];
@@ -45,7 +47,7 @@ export function ModelStatusView(props: ModelStatusViewProps): ReactNode {
     disabled: checkAgain,
     not_ready: checkAgain,
     consent_required: {
-      label: 'Turn on on-device AI',
+      label: 'Allow on-device AI',
       variant: 'tonal',
       isBusy: consent.isPending,
       onPress: () => consent.mutate({ hasAndroidModelConsent: true }),

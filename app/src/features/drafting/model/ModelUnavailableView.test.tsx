@@ -31,14 +31,14 @@ describe('on Android', () => {
   async function startDownload(runDownload) {
     const { model } = await renderDrafting(ANDROID_OPTIONS);
     model.runDownload = runDownload;
-    await pressControl('Turn on on-device AI');
+    await pressControl('Allow on-device AI');
     await pressControl('Download model');
   }
 
   test('ML Kit does not start before consent', async () => {
     const { model } = await renderDrafting(ANDROID_OPTIONS);
 
-    await screen.findByText(/sends Google device identifiers and usage statistics/);
+    await screen.findByText(/sends device identifiers and usage statistics to Google/);
 
     expect(model.isInitialized).toBe(false);
   });

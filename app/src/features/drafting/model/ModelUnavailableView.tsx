@@ -23,7 +23,13 @@ export function ModelUnavailableView({
     <>
       <ModelStatusView {...statusProps}>
         {isCloudAiEnabled ? (
-          <Button label="Use cloud AI" icon="cloud-outline" isProminent onPress={onUseCloud} />
+          <Button
+            label="Use cloud AI"
+            icon="cloud-outline"
+            isProminent
+            style={styles.cloudButton}
+            onPress={onUseCloud}
+          />
         ) : (
           <Notice
             icon="cloud-off-outline"
@@ -54,4 +60,7 @@ export function ModelUnavailableView({
   );
 }
 
-const styles = StyleSheet.create({ notice: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  cloudButton: { minWidth: 200 },
+  notice: { alignSelf: 'stretch' },
+});

@@ -16,7 +16,7 @@ export const AVAILABILITY_TEXTS: Record<UnavailableReason, AvailabilityText> = {
     settingsHint: 'Build from text works on every device.',
     title: 'On-device AI isn’t available here',
     message:
-      'This device can’t draft forms on its own. Paste a form you already have, or build one yourself.',
+      'This device can’t draft forms on its own. You can still paste one or build it yourself.',
   },
   unsupported_system: {
     status: 'Needs an update',
@@ -39,9 +39,9 @@ export const AVAILABILITY_TEXTS: Record<UnavailableReason, AvailabilityText> = {
   },
   consent_required: {
     status: 'Off',
-    title: 'Turn on on-device AI?',
+    title: 'Allow on-device AI?',
     message:
-      'It runs Gemini Nano through Google’s ML Kit, which sends Google device identifiers and usage statistics. Your descriptions and responses are never sent.',
+      'It runs Gemini Nano through Google’s ML Kit, which sends device identifiers and usage statistics to Google. Your descriptions and responses are never sent.',
   },
   downloadable: {
     status: 'Not downloaded',
