@@ -2,7 +2,7 @@ import type { DraftRequest } from '@form-kiosk/domain';
 import { generateCannedDraftText } from '../../../domain/dev/generateCannedDraftText';
 import type { DraftEngine, DraftEngineResult } from '../../src/services/DraftEngine';
 
-export type CreateReply = (request: DraftRequest) => DraftEngineResult | Promise<DraftEngineResult>;
+type CreateReply = (request: DraftRequest) => DraftEngineResult | Promise<DraftEngineResult>;
 
 export function createCannedReply(request: DraftRequest): DraftEngineResult {
   return { status: 'generated', text: generateCannedDraftText(request) };
