@@ -1,7 +1,4 @@
-export interface DraftRequest {
-  prompt: string;
-  maxQuestionCount: number;
-}
+import type { DraftRequest } from '@form-kiosk/domain';
 
 export type DraftErrorCode =
   | 'busy'
