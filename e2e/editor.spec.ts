@@ -86,6 +86,15 @@ test('a swipe beside the handles scrolls the list', { tag: '@phone' }, async ({ 
   await expect(editor.getQuestionRow('Check 1')).not.toBeInViewport();
 });
 
+test('a question is dragged in a list that is scrolled', { tag: '@phone' }, async ({ page }) => {
+  const editor = await openEditor(page, buildChecks(30));
+  await editor.getQuestionRow('Check 20').scrollIntoViewIfNeeded();
+
+  await editor.dragQuestion('Check 20', 'Check 18');
+
+  await expect(editor.getControl('Question 18: Check 20')).toBeVisible();
+});
+
 test('a question added to a long form scrolls into view', { tag: '@tablet' }, async ({ page }) => {
   const editor = await openEditor(page, buildChecks(60));
 

@@ -27,7 +27,7 @@
       }
       /* Without this, the browser scrolls instead of dragging. */
       [data-testid='drag-handle'] {
-        touch-action: none;
+        touch-action: none !important;
       }
       /* Gives the browser's switch the proportions of the native one: root, track, thumb. */
       div:has(> input[role='switch']) {

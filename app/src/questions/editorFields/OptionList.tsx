@@ -2,7 +2,7 @@ import type { ChoiceOption, ChoiceQuestion, Question } from '@form-kiosk/domain'
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RenderItem } from 'react-native-draggable-flatlist';
-import { Button, FieldError, spacing, Text } from '../../ui';
+import { Button, FieldError, sizes, spacing, Text } from '../../ui';
 import { findTypeProblem } from './findTypeProblem';
 import { OptionRow } from './OptionRow';
 import { ReorderableList } from './ReorderableList';
@@ -49,6 +49,7 @@ export function OptionList(props: OptionListProps): ReactNode {
       extraData={options.map(({ id }) => id).join()}
       keyExtractor={({ id }) => id}
       renderItem={renderOption}
+      handleColumnWidth={spacing.xs + sizes.touchTarget}
       onMove={actions.moveOption}
       ListHeaderComponent={
         <View style={styles.header}>

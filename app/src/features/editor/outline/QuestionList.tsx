@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { ReorderableList } from '../../../questions/editorFields/ReorderableList';
-import { spacing } from '../../../ui';
+import { spacing, useLayout } from '../../../ui';
 import { DetailLinks } from '../details/DetailLinks';
 import { InlineDetails } from '../details/InlineDetails';
 import { useEditorSelector } from '../state/EditorStoreContext';
@@ -17,6 +17,7 @@ import { useSelectionScroll } from './useSelectionScroll';
 /** The outline holds only ids and each row selects its own question, so typing re-renders one row. */
 export function QuestionList(): ReactNode {
   const outline = useEditorSelector(({ definition }) => buildOutline(definition));
+  const { gutter } = useLayout();
   const isPhoneLayout = useIsPhoneLayout();
   const { dropQuestion } = useQuestionActions();
   const scrollProps = useSelectionScroll(outline);
@@ -27,6 +28,7 @@ export function QuestionList(): ReactNode {
       data={outline}
       keyExtractor={getItemKey}
       renderItem={renderItem}
+      handleColumnWidth={gutter + spacing.xxl}
       contentContainerStyle={styles.content}
       ListHeaderComponent={isPhoneLayout && outline.length > 0 ? DetailLinks : InlineDetails}
       ListEmptyComponent={EmptyOutline}

@@ -54,7 +54,6 @@ export function QuestionRow({ questionId, isDragging, onDragStart }: QuestionRow
         )}
         style={styles.button}
         onPress={() => selectQuestion(questionId)}
-        onLongPress={onDragStart}
       >
         {!isCompact && (
           <Text variant="labelMedium" color="onSurfaceVariant" style={styles.number}>
