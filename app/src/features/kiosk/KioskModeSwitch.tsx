@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { usePreferences, useUpdatePreferences } from '../../queries/usePreferences';
 import { useServices } from '../../services/useServices';
 import { KioskScreen } from './KioskScreen';
@@ -12,7 +12,6 @@ export function KioskModeSwitch({ children }: PropsWithChildren): ReactNode {
   const { mutateAsync: updatePreferences } = useUpdatePreferences();
   const [hasExited, setHasExited] = useState(false);
   const [responseWriter] = useState(() => new ResponseWriter(services));
-  useEffect(() => () => responseWriter.cancelRetries(), [responseWriter]);
 
   async function enterKiosk(formId: string): Promise<void> {
     await updatePreferences({ activeKioskFormId: formId });

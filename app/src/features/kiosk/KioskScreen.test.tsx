@@ -1,14 +1,17 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { buildDefinition, buildQuestion } from '../../../../domain/test/builders';
-
 import { createFakeKioskDevice } from '../../../dev/fakes/createFakeKioskDevice';
-import { seedForm } from '../../../dev/sampleData/seedForm';
-import { createTestConnection, createTestServices } from '../../../test/createTestServices';
+import { createTestConnection } from '../../../test/createTestServices';
+import {
+  enterDigits,
+  holdExitCorner,
+  killAndRestart,
+  launchKiosk,
+} from '../../../test/kioskActions';
 import { listStoredResponses } from '../../../test/listStoredResponses';
 import { advanceTime, enterText, pressControl, renderApp } from '../../../test/renderApp';
 import { listPendingResponses } from '../../database/pendingResponses';
-import { setKioskPin } from './pin/setKioskPin';
 
 const PIN = '2468';
 const YEAR_MILLISECONDS = 365 * 86_400_000;
@@ -19,46 +22,6 @@ const COMPLETE_RESPONSE = { status: 'complete', values: { name: 'Ada' } };
 
 const isWrite = (statement) => /^(insert|update|delete)/.test(statement);
 const findFormsList = () => screen.findByRole('heading', { name: 'Forms' });
-
-async function launchKiosk({ questions = [NAME_QUESTION], pin, platform, ...overrides } = {}) {
-  jest.useFakeTimers();
-  const services = await createTestServices(overrides);
-  const { formId } = await seedForm(services, {
-    definition: buildDefinition({ questions }),
-    settings: { idleResetSeconds: 30 },
-  });
-  const recoveryCode = pin && (await setKioskPin(services, formId, pin));
-  const app = await renderApp({ services, platform });
-  await pressControl(/^Launch kiosk/);
-  if (pin === undefined) {
-    await pressControl('Launch without PIN');
-  }
-  await screen.findByRole('button', { name: 'Staff exit' });
-  return { ...app, recoveryCode };
-}
-
-/** The old process loses its database connection first, so its cleanup cannot write. */
-async function killAndRestart({ services, unmount }, overrides = {}) {
-  services.connection.shouldFail = () => true;
-  await unmount();
-  const { files, clock, secureStorage } = services;
-  const connection = createTestConnection(services.connection.sqliteDatabase);
-  return renderApp({
-    services: await createTestServices({ connection, files, clock, secureStorage, ...overrides }),
-  });
-}
-
-async function holdExitCorner(duration = 3_000) {
-  const corner = await screen.findByRole('button', { name: 'Staff exit' });
-  await userEvent.longPress(corner, { duration });
-}
-
-async function enterDigits(digits) {
-  for (const digit of digits) {
-    await pressControl(digit);
-  }
-  await pressControl('Unlock');
-}
 
 async function submitWhileWritesFail(services) {
   await enterText('Name', 'Ada');
@@ -102,6 +65,16 @@ describe('between respondents', () => {
     await pressControl('I’m still here');
     await advanceTime(15_000);
     expect(input).toBeVisible();
+  });
+
+  test('the answers are hidden while the app is in the background', async () => {
+    const { changeAppState } = await launchKiosk();
+    await enterText('Name', 'Ada');
+    const input = screen.getByDisplayValue('Ada');
+
+    await changeAppState('background');
+
+    expect(input).not.toBeVisible();
   });
 
   test('Start over stores a partial response', async () => {

@@ -81,7 +81,7 @@ function findErrorMessage(entry: PinEntry): string | undefined {
 const useStyles = createRendererStyles(({ theme, metrics, isTablet }) => ({
   // The height fits each state, so that the keypad does not move under a finger.
   status: {
-    minHeight: isTablet ? 200 : 84,
+    minHeight: isTablet ? 224 : 84,
     alignItems: 'center',
     justifyContent: 'center',
     gap: metrics.gap,

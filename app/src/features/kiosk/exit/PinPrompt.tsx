@@ -24,7 +24,7 @@ const TEXTS = {
   pin: {
     caption: 'Staff only',
     title: 'Enter the exit PIN.',
-    message: 'Only staff can leave the kiosk.',
+    message: 'Not a member of staff? Go back to the form.',
   },
   recovery_code: {
     caption: 'Staff only',
@@ -55,13 +55,12 @@ export function PinPrompt({ settings, formTitle, ...entryOptions }: PinPromptPro
         leadingIcon="arrow-left"
         onPress={entryOptions.onClose}
       />
-      {!entry.isLocked && (
-        <KioskButton
-          label={isPinSelected ? 'Forgot the PIN?' : 'Use the PIN'}
-          variant="text"
-          onPress={() => entry.selectSecretKind(isPinSelected ? 'recovery_code' : 'pin')}
-        />
-      )}
+
+      <KioskButton
+        label={isPinSelected ? 'Forgot the PIN?' : 'Use the PIN'}
+        variant="text"
+        onPress={() => entry.selectSecretKind(isPinSelected ? 'recovery_code' : 'pin')}
+      />
     </View>
   );
 

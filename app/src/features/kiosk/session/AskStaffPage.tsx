@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createRendererStyles, KioskIcon, KioskText, useRenderer } from '../../../formRenderer';
-import { BottomTiles } from '../../../formRenderer/pages/BottomTiles';
+import {
+  BottomTiles,
+  createRendererStyles,
+  KioskIcon,
+  KioskText,
+  useRenderer,
+} from '../../../formRenderer';
 import { radii, ScrollArea, spacing, useAnnouncement } from '../../../ui';
 
 export function AskStaffPage(): ReactNode {
@@ -13,7 +18,7 @@ export function AskStaffPage(): ReactNode {
     <View role="alertdialog" aria-label={title} style={styles.page}>
       <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.iconCircle}>
-          <KioskIcon name="room-service-outline" color="onAccent" size={isTablet ? 56 : 40} />
+          <KioskIcon name="hand-wave-outline" color="onAccent" size={isTablet ? 56 : 40} />
         </View>
         <KioskText variant="question" headingLevel={1} isCentered>
           {title}

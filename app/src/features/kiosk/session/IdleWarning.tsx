@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  BottomTiles,
   CountdownRing,
   createRendererStyles,
   KioskButton,
   KioskText,
+  PageTransition,
   useRenderer,
 } from '../../../formRenderer';
-import { BottomTiles } from '../../../formRenderer/pages/BottomTiles';
-import { PageTransition } from '../../../formRenderer/pages/PageTransition';
 import { radii, ScrollArea, spacing, useAnnouncement } from '../../../ui';
 
 const DIALOG_WIDTH = 520;
@@ -32,8 +32,8 @@ export function IdleWarning(props: IdleWarningProps): ReactNode {
 
   return (
     <PageTransition move="none" style={styles.backdrop}>
-      <View style={styles.tiles}>
-        <BottomTiles />
+      <View style={layout.isCompact && styles.sheetTiles}>
+        {!layout.isShort && <BottomTiles />}
       </View>
       <View role="alertdialog" aria-modal aria-label={title} style={styles.panel}>
         <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -84,18 +84,16 @@ const useStyles = createRendererStyles(({ theme, metrics, layout, insets, isTabl
     backdrop: {
       flex: 1,
       alignItems: 'center',
-      justifyContent: isSheet ? 'flex-end' : 'center',
+      flexDirection: isSheet ? 'column' : 'column-reverse',
       overflow: 'hidden',
       paddingTop: insets.top,
-      paddingBottom: isSheet ? 0 : insets.bottom,
       backgroundColor: theme.isDark ? theme.background : theme.accent,
     },
-    // On a phone the tiles stand on the sheet, and are left out first if it needs the height.
-    tiles: isSheet
-      ? { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' }
-      : { position: 'absolute', bottom: 0 },
+    // Above a sheet, the tiles are clipped if the sheet needs their height.
+    sheetTiles: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
     panel: {
       flexShrink: 1,
+      marginVertical: 'auto',
       width: isSheet ? '100%' : dialogWidth,
       borderRadius: isSheet ? 0 : radii.sheet,
       backgroundColor: theme.surface,

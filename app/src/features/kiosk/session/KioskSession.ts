@@ -40,7 +40,7 @@ interface Respondent {
 /** Adds autosave, submission and the idle reset to an `AnswerSession`, for one respondent at a time. */
 export class KioskSession {
   /** `remainingWarningSeconds` is 0 while the idle warning is hidden. */
-  readonly state = proxy({ remainingWarningSeconds: 0 });
+  readonly state = proxy({ remainingWarningSeconds: 0, isInBackground: false });
   private readonly options: KioskSessionOptions;
   private readonly firstPage: Pick<AnswerSession['state'], 'page' | 'currentQuestionId'>;
   private readonly idleCountdown: Countdown;
@@ -95,11 +95,13 @@ export class KioskSession {
   }
 
   handleBackground(): void {
+    this.state.isInBackground = true;
     this.autosave.flush();
   }
 
   handleForeground(): void {
     this.idleCountdown.checkDeadline();
+    this.state.isInBackground = false;
   }
 
   /** Rejects if the write fails. The idle timeout keeps running, so answers never stay on screen. */

@@ -13,7 +13,7 @@ const RETRY_DELAY_MILLISECONDS = 5_000;
 export class ResponseWriter {
   readonly state = proxy({ unsavedResponseCount: 0 });
   private readonly storage: Storage;
-  private readonly retryTimersByResponseId = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly unsavedResponseIds = new Set<string>();
 
   constructor(storage: Storage) {
     this.storage = storage;
@@ -24,19 +24,12 @@ export class ResponseWriter {
     const finishResponse = status === 'complete' ? submitResponse : abandonResponse;
     try {
       await finishResponse(this.storage, pendingResponse);
-      this.retryTimersByResponseId.delete(pendingResponse.id);
+      this.unsavedResponseIds.delete(pendingResponse.id);
     } catch (error) {
       logError(`Storing a response failed: responseId=${pendingResponse.id}`, error);
-      const retryWrite = (): void => void this.writeResponse(pendingResponse, status);
-      this.retryTimersByResponseId.set(
-        pendingResponse.id,
-        setTimeout(retryWrite, RETRY_DELAY_MILLISECONDS),
-      );
+      this.unsavedResponseIds.add(pendingResponse.id);
+      setTimeout(() => void this.writeResponse(pendingResponse, status), RETRY_DELAY_MILLISECONDS);
     }
-    this.state.unsavedResponseCount = this.retryTimersByResponseId.size;
-  }
-
-  cancelRetries(): void {
-    this.retryTimersByResponseId.forEach((timer) => clearTimeout(timer));
+    this.state.unsavedResponseCount = this.unsavedResponseIds.size;
   }
 }

@@ -1,5 +1,6 @@
 import { getIdleWarningSeconds } from '@form-kiosk/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { FormFlow, RendererProvider, useAnswerSession } from '../../../formRenderer';
 import { KIOSK_THEMES } from '../../../ui';
@@ -18,7 +19,7 @@ export function RunningKiosk({ kioskForm }: { kioskForm: KioskForm }): ReactNode
   const answerSession = useAnswerSession(version.definition, settings);
   const session = useKioskSession(kioskForm, answerSession);
   const { language, respondentIndex } = useSnapshot(answerSession.state);
-  const { remainingWarningSeconds } = useSnapshot(session.state);
+  const { remainingWarningSeconds, isInBackground } = useSnapshot(session.state);
   const { unsavedResponseCount } = useSnapshot(responseWriter.state);
   const isWarningVisible = remainingWarningSeconds > 0;
 
@@ -35,6 +36,10 @@ export function RunningKiosk({ kioskForm }: { kioskForm: KioskForm }): ReactNode
   }
 
   function renderCover(): ReactElement | undefined {
+    // A waking device shows its last frame before the idle deadline can be checked.
+    if (isInBackground) {
+      return <View />;
+    }
     if (unsavedResponseCount > 0) {
       return <AskStaffPage />;
     }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, Notice, ScreenContent, spacing, useLayout } from '../../../ui';
+import { createThemedStyles, Notice, radii, ScreenContent, spacing, useLayout } from '../../../ui';
 import { ExitPinSection } from './ExitPinSection';
 import { FillInRow } from './FillInRow';
 import { LivePreview } from './LivePreview';
@@ -17,7 +17,6 @@ export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
   const { isExpanded, gutter } = useLayout();
   const editor = useSettingsEditor(form.id, setup.settings);
   const preview = <LivePreview definition={form.draft} settings={editor.settings} />;
-  const divider = <View style={styles.divider} />;
 
   return (
     <View style={styles.panes}>
@@ -32,16 +31,16 @@ export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
           />
         )}
         <ScreenContent style={isExpanded && styles.paneContent}>
-          {!isExpanded && <View style={styles.previewCard}>{preview}</View>}
+          {!isExpanded && <View style={styles.card}>{preview}</View>}
           <LookSection editor={editor} />
-          {divider}
           <VisitorSection editor={editor} />
-          {divider}
           <ExitPinSection formId={form.id} hasPin={hasPin} />
           <MessageTranslations editor={editor} definition={form.draft} />
-          {!isExpanded && divider}
-          {!isExpanded && <LockTip />}
-          {form.status === 'published' && divider}
+          {!isExpanded && (
+            <View style={styles.card}>
+              <LockTip />
+            </View>
+          )}
           {form.status === 'published' && <FillInRow formId={form.id} />}
         </ScreenContent>
       </View>
@@ -68,11 +67,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   paneContent: { paddingTop: spacing.md },
   previewContent: { gap: spacing.xl, paddingBottom: spacing.xs },
-  previewCard: {
+  card: {
     padding: spacing.sm,
-    borderRadius: spacing.xl,
+    borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  divider: { height: 1, backgroundColor: colors.outlineVariant },
+
   saveError: { marginVertical: spacing.xs },
 }));

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../../ui';
+import { View } from 'react-native';
+import { createThemedStyles, spacing, Text } from '../../../ui';
 
 interface SetupSectionProps extends PropsWithChildren {
   title: string;
@@ -10,6 +10,7 @@ interface SetupSectionProps extends PropsWithChildren {
 
 export function SetupSection(props: SetupSectionProps): ReactNode {
   const { title, description, trailing, children } = props;
+  const styles = useStyles();
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -30,8 +31,13 @@ export function SetupSection(props: SetupSectionProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+const useStyles = createThemedStyles(({ colors }) => ({
+  section: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
-});
+}));
