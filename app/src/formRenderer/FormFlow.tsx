@@ -17,7 +17,8 @@ interface FormFlowProps {
   onSubmit(): Promise<void>;
   /** Called when the Thank-You page ends. The host resets `session`. */
   onRestart(): void;
-  onPhotoDiscard: FormHost['onPhotoDiscard'];
+  /** Called once no input refers to `attachmentPath`. The host deletes the file. */
+  onPhotoDiscard(attachmentPath: string): void;
   onActivity?: FormHost['onActivity'];
 }
 
@@ -26,8 +27,16 @@ export function FormFlow(props: FormFlowProps): ReactNode {
   const { session, settings, onSubmit, onRestart, onPhotoDiscard, onActivity = noop } = props;
   const { page, respondentIndex } = useSnapshot(session.state);
   const host = useMemo(
-    () => ({ onActivity, onPhotoDiscard, isInteractive: true }),
-    [onActivity, onPhotoDiscard],
+    (): FormHost => ({
+      isInteractive: true,
+      onActivity,
+      onPhotoDiscard(attachmentPath) {
+        if (!session.hasPhoto(attachmentPath)) {
+          onPhotoDiscard(attachmentPath);
+        }
+      },
+    }),
+    [session, onActivity, onPhotoDiscard],
   );
   useEffect(() => Keyboard.dismiss(), [respondentIndex]);
 

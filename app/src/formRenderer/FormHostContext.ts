@@ -5,7 +5,7 @@ import { createContext } from 'react';
 export interface FormHost {
   /** Called when the respondent touches, types, scrolls or draws. */
   onActivity(): void;
-  /** Called once no input refers to `attachmentPath`. The host deletes the file. */
+  /** Deletes the file at `attachmentPath`, unless an input refers to it. */
   onPhotoDiscard(attachmentPath: string): void;
   /** Whether a page takes focus and makes room for the keyboard. */
   isInteractive: boolean;

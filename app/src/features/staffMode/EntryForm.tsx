@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSnapshot } from 'valtio';
+import { LeaveGuard } from '../../navigation/LeaveGuard';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   ActionBar,
@@ -23,7 +25,6 @@ import { QuestionList } from './QuestionList';
 import type { EntryRecord } from './StaffEntry';
 import { StaffRendererProvider } from './StaffRendererProvider';
 import { UnfinishedEntriesNotice } from './UnfinishedEntriesNotice';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useQuestionScroll } from './useQuestionScroll';
 import { useStaffEntry } from './useStaffEntry';
 
@@ -35,6 +36,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
   const scroll = useQuestionScroll();
   const { definition, inputs, locale } = useSnapshot(entry.session.state, { sync: true });
   const { savedInputs, hasSaveFailed } = useSnapshot(entry.state, { sync: true });
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const submission = useMutation({ mutationFn: () => entry.submit() });
 
@@ -114,23 +116,30 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
           style={styles.failureNotice}
         />
       )}
-      <ActionBar>
-        <Button
-          variant="filled"
-          label="Submit"
-          icon="check"
-          shouldGrow
-          isBusy={submission.isPending}
-          onPress={submitEntry}
-        />
-      </ActionBar>
+      {!isKeyboardOpen && (
+        <ActionBar>
+          <Button
+            variant="filled"
+            label="Submit"
+            icon="check"
+            shouldGrow
+            isBusy={submission.isPending}
+            onPress={submitEntry}
+          />
+        </ActionBar>
+      )}
       <DiscardEntryDialog
         isVisible={isDiscardVisible}
         onDiscard={() => entry.discard()}
         onDiscarded={navigation.goBack}
         onDismiss={() => setIsDiscardVisible(false)}
       />
-      <UnsavedChangesGuard hasSaveFailed={hasSaveFailed} />
+      <LeaveGuard
+        isActive={hasSaveFailed}
+        title="Leave without your latest changes?"
+        message="They couldn’t be saved, and will be lost if you leave now."
+        confirmLabel="Leave"
+      />
     </>
   );
 }

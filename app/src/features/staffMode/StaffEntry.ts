@@ -59,10 +59,10 @@ export class StaffEntry {
     });
   }
 
-  /** Keeps the file while the stored row still refers to it. The next launch deletes orphans. */
+  /** Keeps the file while an input or the stored row refers to it. */
   async deletePhoto(attachmentPath: string): Promise<void> {
     await this.saveChanges();
-    if (!this.state.hasSaveFailed) {
+    if (!this.state.hasSaveFailed && !this.session.hasPhoto(attachmentPath)) {
       await deleteAttachments(this.services.files, [attachmentPath]).catch((error: unknown) =>
         logError('Deleting a replaced photo failed', error),
       );

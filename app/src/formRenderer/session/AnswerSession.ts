@@ -1,5 +1,6 @@
 import {
   evaluateQuestions,
+  listPhotoPaths,
   listVisibleQuestions,
   parseAnswer,
   resolveLocale,
@@ -63,6 +64,10 @@ export class AnswerSession {
   getPendingFields(): PendingFields {
     const { language, locale, currentQuestionId, inputs } = this.state;
     return { language, locale, currentQuestionId, inputs };
+  }
+
+  hasPhoto(attachmentPath: string): boolean {
+    return listPhotoPaths(this.state.inputs).includes(attachmentPath);
   }
 
   reset(): void {

@@ -14,7 +14,7 @@ async function renderPhotoQuestion({ cameraState = 'granted', required = true } 
   const { submitAnswers } = await renderFormFlow([{ type: 'photo', required }], { services });
   const listStoredPaths = async () =>
     (await files.listDirectory('/data/attachments')).map(({ name }) => `attachments/${name}`);
-  return { files, submitAnswers, listStoredPaths };
+  return { services, files, submitAnswers, listStoredPaths };
 }
 
 async function takePhoto(openLabel = 'Open camera') {
@@ -40,6 +40,18 @@ test('Remove deletes the file', async () => {
   await pressControl('Remove');
 
   expect(await listStoredPaths()).toEqual([]);
+});
+
+test('Remove during a pending submit keeps the file', async () => {
+  const { services, listStoredPaths } = await renderPhotoQuestion();
+  await takePhoto();
+  // A transaction that never ends keeps the submit pending.
+  void services.database.runTransaction(() => new Promise(() => {}));
+  await pressControl('Submit');
+
+  await pressControl('Remove');
+
+  expect(await listStoredPaths()).toHaveLength(1);
 });
 
 test('a respondent is not offered the photo library', async () => {

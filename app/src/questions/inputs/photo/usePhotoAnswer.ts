@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { FormHostContext } from '../../../formRenderer/FormHostContext';
 import { logError } from '../../../logError';
@@ -43,9 +44,8 @@ export function usePhotoAnswer({ input, onChange }: InputProps): PhotoAnswer {
 
   function replacePhoto(nextPath: string | null): void {
     onChange(nextPath === null ? undefined : { kind: 'photo', attachmentPath: nextPath });
-    if (attachmentPath !== null) {
-      onPhotoDiscard(attachmentPath);
-    }
+    // A pending submit refuses the change, so either file can be the unused one.
+    compact([attachmentPath, nextPath]).forEach((path) => onPhotoDiscard(path));
     setProblem(undefined);
     setIsCameraOpen(false);
   }
