@@ -162,7 +162,9 @@ describe('recent drafts', () => {
     await pressControl('Clear drafts');
 
     await waitFor(() =>
-      expect(screen.queryByText('Recent drafts', { includeHiddenElements: true })).toBeNull(),
+      expect(
+        screen.queryByText('Recent drafts', { includeHiddenElements: true }),
+      ).not.toBeOnTheScreen(),
     );
   });
 });

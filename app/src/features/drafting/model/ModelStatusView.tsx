@@ -26,8 +26,6 @@ export function ModelStatusView(props: ModelStatusViewProps): ReactNode {
   const download = useMutation({
     mutationFn: () => onDeviceModel.downloadModel(setFraction),
     onSettled: () => setFraction(undefined),
-    // With the default of 0, a download that outlives the screen restarts a 0 ms timer until it ends.
-    gcTime: Infinity,
   });
   const reason = download.isPending ? 'downloading' : props.reason;
   const { title, message } = AVAILABILITY_TEXTS[reason];
