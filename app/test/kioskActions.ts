@@ -1,9 +1,31 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { pbkdf2Sync, randomBytes } from 'node:crypto';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildDefinition } from '../../domain/test/builders';
 import { seedForm } from '../dev/sampleData/seedForm';
 import { setKioskPin } from '../src/features/kiosk/pin/setKioskPin';
 import { createTestConnection, createTestServices } from './createTestServices';
-import { pressControl, renderApp } from './renderApp';
+import { advanceTime, pressControl, renderApp } from './renderApp';
+
+const TIME_STEP_MILLISECONDS = 1_000;
+
+/** Fake timers can exhaust a `findBy` timeout before another thread has derived a key. */
+const synchronousCrypto = {
+  getRandomBytes: randomBytes,
+  derivePbkdf2Key: async ({ password, salt, iterationCount, byteCount }) =>
+    pbkdf2Sync(password, salt, iterationCount, byteCount, 'sha256'),
+};
+
+/**
+ * Settles promises once per simulated second. `advanceTime` does so after each timer, which is too
+ * slow for long intervals, because the mocked animation frames are 1 ms apart.
+ */
+export async function advanceSeconds(secondCount) {
+  await advanceTime(0);
+  for (let index = 0; index < secondCount; index += 1) {
+    await act(() => jest.advanceTimersByTime(TIME_STEP_MILLISECONDS));
+    await advanceTime(0);
+  }
+}
 
 /** Starts a kiosk on fake timers, with an idle timeout of 30 seconds. */
 export async function launchKiosk({
@@ -13,7 +35,7 @@ export async function launchKiosk({
   ...overrides
 } = {}) {
   jest.useFakeTimers();
-  const services = await createTestServices(overrides);
+  const services = await createTestServices({ crypto: synchronousCrypto, ...overrides });
   const { formId } = await seedForm(services, {
     definition: buildDefinition({ questions }),
     settings: { idleResetSeconds: 30 },
@@ -32,10 +54,10 @@ export async function launchKiosk({
 export async function killAndRestart({ services, unmount }, overrides = {}) {
   services.connection.shouldFail = () => true;
   await unmount();
-  const { files, clock, secureStorage } = services;
+  const { files, clock, crypto } = services;
   const connection = createTestConnection(services.connection.sqliteDatabase);
   return renderApp({
-    services: await createTestServices({ connection, files, clock, secureStorage, ...overrides }),
+    services: await createTestServices({ connection, files, clock, crypto, ...overrides }),
   });
 }
 
@@ -49,4 +71,8 @@ export async function enterDigits(digits) {
     await pressControl(digit);
   }
   await pressControl('Unlock');
+}
+
+export function findFormsList() {
+  return screen.findByRole('heading', { name: 'Forms' });
 }
