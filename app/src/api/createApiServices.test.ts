@@ -11,9 +11,13 @@ const SESSION = { ...ACCOUNT, token: 'session-token' };
 const DRAFT_REQUEST = { prompt: 'visitor sign-in', maxQuestionCount: 40 };
 
 const httpServer = createServer();
-beforeAll(() => once(httpServer.listen(0, '127.0.0.1'), 'listening'));
-afterEach(() => httpServer.removeAllListeners('request').closeAllConnections());
-afterAll(() => once(httpServer.close(), 'close'));
+// Each test gets a new port, so that `fetch` never reuses a closed connection.
+beforeEach(() => once(httpServer.listen(0, '127.0.0.1'), 'listening'));
+afterEach(async () => {
+  httpServer.removeAllListeners('request');
+  httpServer.close().closeAllConnections();
+  await once(httpServer, 'close');
+});
 
 /** `replies` maps a path to `[statusCode, body]`. A request to any other path is never answered. */
 async function setUpApi(replies, { isSignedIn = true } = {}) {
@@ -28,7 +32,7 @@ async function setUpApi(replies, { isSignedIn = true } = {}) {
         body: await text(request),
       });
       const [statusCode, body] = replies[url];
-      response.writeHead(statusCode, { connection: 'close' });
+      response.writeHead(statusCode);
       response.end(typeof body === 'string' ? body : JSON.stringify(body));
     }
   });

@@ -170,5 +170,5 @@ test.each([
     expect(getEntitlement(services.database)).resolves.toMatchObject(expectedEntitlement),
   );
   expect(kioskButton).toBeOnTheScreen();
-  expect(screen.queryByText(/Pro|sign in/)).toBeNull();
+  expect(screen.queryByText(/Pro|sign in/)).not.toBeOnTheScreen();
 });

@@ -97,6 +97,6 @@ test('Android Back returns from the code to the typed address', async () => {
 
   await pressAndroidBack();
 
-  await waitFor(() => expect(screen.queryByText('Check your email')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Check your email')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('owner@example.com');
 });
