@@ -1,10 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import {
-  entitlementResponseSchema,
-  type Plan,
-  planSchema,
-  subscriptionResponseSchema,
-} from '@form-kiosk/domain';
+import { type Plan, planSchema, subscriptionResponseSchema } from '@form-kiosk/domain';
 import type { SessionStore } from '../auth/SessionStore';
 import { getEntitlement, getSubscriptionStatus } from './subscriptionState';
 
@@ -21,7 +16,7 @@ export const billingRoutes: FastifyPluginAsyncZod<BillingRoutesOptions> = async 
 
   server.get(
     '/entitlement',
-    { schema: { response: { 200: entitlementResponseSchema } } },
+
     async (request) => {
       const { subscription } = await sessionStore.authenticateRequest(request);
       return getEntitlement(subscription, new Date());

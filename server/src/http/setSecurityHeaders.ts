@@ -15,6 +15,10 @@ const helmetMiddleware = helmet({
       frameAncestors: "'none'",
     },
   },
+  // Only Internet Explorer, Flash and obsolete browsers read these headers.
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 });
 
 export function setSecurityHeaders(

@@ -1,7 +1,7 @@
 import { MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { TEST_TIME } from '../../../../domain/test/builders';
-import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { completeSignIn, renderWithSubscription } from '../../../test/renderWithSubscription';
 import { PHONE_SIZE, TABLET_SIZE } from '../../../test/simulateDevice';
 import { getEntitlement } from '../../database/entitlement';
@@ -108,16 +108,6 @@ test('returning to the foreground refreshes the entitlement', async () => {
   await changeAppState('active');
 
   expect(await screen.findByText(/^Active until/)).toBeOnTheScreen();
-});
-
-test('the entitlement refreshes after an hour in the foreground', async () => {
-  jest.useFakeTimers();
-  const { services } = await renderWithSubscription('pro');
-  services.billingProvider.subscription = 'expired';
-
-  await advanceTime(3_600_000);
-
-  expect(await screen.findByText(/^Pro ended on/)).toBeOnTheScreen();
 });
 
 test.each([

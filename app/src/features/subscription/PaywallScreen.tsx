@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   detailPane: { flex: 5, marginLeft: spacing.xxxl },
-  details: { justifyContent: 'center', paddingTop: spacing.xl, paddingBottom: 0 },
+  details: { justifyContent: 'center', paddingTop: spacing.xxxl, paddingBottom: 0 },
   stack: { paddingTop: 0 },
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { advanceTime, enterText, pressControl } from '../../../test/renderApp';
+import { enterText, pressControl } from '../../../test/renderApp';
 import {
   completeSignIn,
   renderWithSubscription,
@@ -83,9 +83,9 @@ test('a code that could not be sent is retried with the button', async () => {
 });
 
 test('a new code can be requested after 30 seconds', async () => {
-  jest.useFakeTimers();
-  await renderCodeEntry();
-  await advanceTime(30_000);
+  const { services } = await renderCodeEntry();
+  await screen.findByText(/^Resend in 0:2/);
+  services.clock.getMonotonicTime = () => Date.now() + 30_000;
 
   await pressControl('Resend code');
 

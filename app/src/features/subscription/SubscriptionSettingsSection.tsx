@@ -31,7 +31,7 @@ export function SubscriptionSettingsSection(): ReactNode {
           {isSessionExpired && (
             <ListRow
               title="Sign in again"
-              description="Your subscription can’t be checked until you do."
+              description="Keeps your subscription up to date."
               onPress={() => navigation.navigate('SignIn')}
             />
           )}

@@ -1,16 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
-import {
-  KIOSK_THEMES,
-  radii,
-  spacing,
-  Text,
-  TileGroup,
-  Tiles,
-  useLayout,
-  type TileRows,
-} from '../../../ui';
+import { KIOSK_THEMES, radii, spacing, Text, Tiles, useLayout, type TileRows } from '../../../ui';
 
 const { accent, onAccent, text, tile0, tile1, tile2, tile3 } = KIOSK_THEMES.pine;
 
@@ -58,19 +48,12 @@ export function PaywallHero(): ReactNode {
         >
           Put your form on the front desk.
         </Text>
-        <Text
-          variant={isExpanded ? 'bodyLarge' : 'bodyMedium'}
-          style={[styles.text, styles.message]}
-        >
-          Building and publishing forms is free. Pro lets people fill them in.
+        <Text variant={isExpanded ? 'bodyLarge' : 'bodyMedium'} style={styles.text}>
+          Building and publishing forms is free.{'\n'}Pro lets people fill them in.
         </Text>
       </View>
       {isExpanded ? (
-        <View aria-hidden style={styles.paneTiles}>
-          <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMaxYMax meet">
-            <TileGroup rows={PANE_TILES} />
-          </Svg>
-        </View>
+        <PaneTiles />
       ) : (
         <Tiles
           rows={isCompact ? PANE_TILES.map((row) => row.slice(-1)) : PANE_TILES}
@@ -81,11 +64,27 @@ export function PaywallHero(): ReactNode {
   );
 }
 
+/** Fills the space below the texts. A whole-point tile size leaves no seams between tiles. */
+function PaneTiles(): ReactNode {
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  return (
+    <View style={styles.tileArea} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+      <View style={styles.tiles}>
+        <Tiles
+          rows={PANE_TILES}
+          tileSize={Math.ceil(Math.min(width, height) / PANE_TILES.length)}
+        />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   hero: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: accent },
   pane: { flex: 4.4 },
   paneTexts: { gap: spacing.lg, padding: spacing.xxxl, paddingBottom: spacing.xs },
-  paneTiles: { flex: 1 },
+  tileArea: { flex: 1 },
+  tiles: { position: 'absolute', right: 0, bottom: 0 },
   banner: { flexDirection: 'row', alignItems: 'flex-end' },
   bannerTexts: { flex: 1, gap: spacing.xs, padding: spacing.lg, paddingRight: spacing.sm },
   brand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
@@ -97,5 +96,4 @@ const styles = StyleSheet.create({
   },
   badgeText: { color: text },
   text: { color: onAccent },
-  message: { maxWidth: 290 },
 });

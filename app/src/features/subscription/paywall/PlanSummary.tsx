@@ -60,7 +60,7 @@ function PlanPrice(): ReactNode {
       <Text color="onSurfaceVariant">
         {account
           ? `You’ll check out in your browser as ${account.email}.`
-          : 'You’ll sign in with your email, then check out in your browser.'}
+          : 'You’ll sign in, then check out in your browser.'}
       </Text>
     </View>
   );

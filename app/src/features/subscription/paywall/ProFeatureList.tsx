@@ -16,12 +16,12 @@ const { tile0, tile1, tile2, tile3 } = KIOSK_THEMES.pine;
 const PRO_FEATURES: { title: string; description: string; tile: Tile }[] = [
   {
     title: 'Kiosk mode',
-    description: 'Full screen, with an exit PIN and automatic reset.',
+    description: 'Full screen, with an exit PIN and auto-reset.',
     tile: { shape: 'toggle', color: tile2, background: tile0 },
   },
   {
     title: 'Response collection',
-    description: 'Saved on this device, with or without a connection.',
+    description: 'Saved on this device, online or offline.',
     tile: { shape: 'check', color: tile0, background: tile3 },
   },
   {
@@ -67,7 +67,7 @@ export function ProFeatureList(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The rows take up free height, and give it back when a notice appears.
-  list: { flexGrow: 1 },
+  list: { flexGrow: 1, borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
   heading: { marginBottom: spacing.sm },
   row: {
     flexGrow: 1,

@@ -88,5 +88,5 @@ export function useCodeEntry(email: string, onSignedIn: () => void): CodeEntry {
 function describeRejectedCode(ageMinutes: number): string {
   return ageMinutes >= SIGN_IN_CODE_LIFETIME_MINUTES
     ? 'That code has expired. Tap Resend code for a new one.'
-    : 'That code isn’t right. Enter the one from the latest email.';
+    : 'That code isn’t right. Check the latest email.';
 }
