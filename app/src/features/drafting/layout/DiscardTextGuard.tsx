@@ -1,31 +1,13 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useAppNavigation } from '../../../navigation/routes';
-import { ConfirmDialog } from '../../../ui';
+import type { ReactNode } from 'react';
+import { LeaveGuard } from '../../../navigation/LeaveGuard';
 
-/** Asks before Back, Android Back or an edge swipe discards typed text. */
 export function DiscardTextGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): ReactNode {
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
-    // Opening a new form in the editor resets the stack.
-    if (action.type === 'RESET') {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
-
   return (
-    <ConfirmDialog
-      isVisible={blockedAction !== undefined}
+    <LeaveGuard
+      isActive={hasUnsavedText}
       title="Discard your text?"
       message="What you entered here isn’t saved."
       confirmLabel="Discard"
-      isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      onDismiss={() => setBlockedAction(undefined)}
     />
   );
 }
