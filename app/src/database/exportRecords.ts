@@ -5,13 +5,25 @@ import {
   type ExportRecord,
   type ResponseFilter,
 } from '@form-kiosk/domain';
-import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from './createDatabase';
 import { buildFilterCondition } from './responses';
+import { buildNextPageCondition, NEWEST_FIRST } from './responseSearch';
 import { answers, responses } from './schema';
 
 const answerValuesSchema = z.compile(z.record(z.string(), answerValueSchema));
+
+type RecordRow = [
+  id: string,
+  versionId: string,
+  status: ExportRecord['status'],
+  submittedAt: number,
+  utcOffsetMinutes: number,
+  language: ExportRecord['language'],
+  deviceName: string,
+  valuesJson: string,
+];
 
 /** Returns the newest responses first, one row each. `previous` is the last record of the previous page. */
 export async function listExportRecords(
@@ -24,21 +36,22 @@ export async function listExportRecords(
     .select({ json: sql`json_group_object(${answers.questionId}, json(${answers.value}))` })
     .from(answers)
     .where(eq(answers.responseId, responses.id));
-  return database
-    .select({
-      id: responses.id,
-      versionId: responses.versionId,
-      status: responses.status,
-      submittedAt: responses.submittedAt,
-      utcOffsetMinutes: responses.utcOffsetMinutes,
-      language: responses.language,
-      deviceName: responses.deviceName,
-      values: sql`${valuesJson}`.mapWith(parseAnswerValues),
-    })
+  const { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName } = responses;
+  const columns = { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName };
+  const query = database
+    .select({ ...columns, valuesJson: sql`${valuesJson}` })
     .from(responses)
     .where(buildPageCondition(filter, previous))
-    .orderBy(desc(responses.localDate), desc(responses.submittedAt), desc(responses.id))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
+  // drizzle's generic row mapper takes several percent of a large export.
+  return (await database.values<RecordRow>(query)).map(parseRecord);
+}
+
+function parseRecord(row: RecordRow): ExportRecord {
+  const [id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, json] = row;
+  const values = parseAnswerValues(json);
+  return { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, values };
 }
 
 function buildPageCondition(filter: ResponseFilter, previous?: ExportRecord): SQL | undefined {
@@ -46,11 +59,7 @@ function buildPageCondition(filter: ResponseFilter, previous?: ExportRecord): SQ
     return buildFilterCondition(filter);
   }
   const localDate = getLocalDate(previous.submittedAt, previous.utcOffsetMinutes);
-  return and(
-    // The cursor implies `endDate`. With both bounds, SQLite may scan from `endDate` for each page.
-    buildFilterCondition({ ...filter, endDate: undefined }),
-    sql`(${responses.localDate}, ${responses.submittedAt}, ${responses.id}) < (${localDate}, ${previous.submittedAt}, ${previous.id})`,
-  );
+  return buildNextPageCondition(filter, { ...previous, localDate });
 }
 
 function parseAnswerValues(json: string): ExportRecord['values'] {

@@ -13,7 +13,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
       <AppBar isModal onBack={navigation.goBack} />
       <ProGate
         title="Export is part of Pro"
-        message="Take your responses to any spreadsheet as CSV or Excel, with their signatures and photos."
+        message="Save responses as CSV or Excel, with their signatures and photos."
       >
         <QueryView query={formsQuery} subject="your forms" skeleton={<ExportSkeleton />}>
           {(forms) => <ExportForm forms={forms} initialFilter={route.params} />}
