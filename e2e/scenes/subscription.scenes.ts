@@ -80,7 +80,7 @@ test('settings', async ({ page }) => {
   await captureScene(page, 'settings-free');
 });
 
-test('checkout page', async ({ page, server }) => {
+test('checkout page', async ({ browser, page, server }) => {
   const { checkoutPath } = await server.api.startCheckout();
   await page.goto(server.url + checkoutPath);
   await captureScene(page, 'checkout-confirm');
@@ -91,4 +91,10 @@ test('checkout page', async ({ page, server }) => {
   await server.api.recordPayment(paymentReference);
   await page.reload();
   await captureScene(page, 'checkout-active');
+
+  // A separate context, because Chromium logs the 410 status as a console error.
+  const expiredPage = await browser.newPage();
+  await expiredPage.goto(`${server.url}/checkouts/expired`);
+  await captureScene(expiredPage, 'checkout-expired');
+  await expiredPage.close();
 });

@@ -48,6 +48,15 @@ test('a 401 keeps the entitlement and marks the session as expired', async () =>
   });
 });
 
+test('a cache without a stored session is removed', async () => {
+  const services = await createServicesWithCachedPro();
+  await services.authProvider.signOut();
+
+  await refreshEntitlement(services);
+
+  expect(await hasCachedAccess(services)).toBe(false);
+});
+
 test('an inactive answer replaces an unexpired cache', async () => {
   const services = await createServicesWithCachedPro();
   services.billingProvider.subscription = 'expired';

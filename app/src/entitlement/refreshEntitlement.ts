@@ -1,13 +1,15 @@
 import { getProState, type ProState, type Timestamp } from '@form-kiosk/domain';
-import { getEntitlement, updateEntitlement } from '../database/entitlement';
+import { deleteEntitlement, getEntitlement, updateEntitlement } from '../database/entitlement';
 import type { BillingStatus, RequestResult } from '../services/account';
 import type { AppServices } from '../services/AppServices';
 
-/** Replaces the cached entitlement with the server's answer. Every failure keeps the cache. */
+/** Replaces the cached entitlement with the server's answer. A failed request keeps the cache. */
 export async function refreshEntitlement(services: AppServices): Promise<RequestResult<ProState>> {
   const { authProvider, billingProvider, clock, database } = services;
   const account = await authProvider.findAccount();
   if (account === undefined) {
+    // Completes a sign-out that was interrupted after the session was removed.
+    await deleteEntitlement(database);
     return { status: 'failed', code: 'unauthorized' };
   }
   const request = { userId: account.userId, sentAt: clock.getTime() };
