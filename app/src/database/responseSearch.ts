@@ -18,7 +18,7 @@ export interface ResponsePage {
   nextCursor?: ResponseCursor;
 }
 
-export interface DateCount {
+interface DateCount {
   localDate: LocalDate;
   count: number;
 }

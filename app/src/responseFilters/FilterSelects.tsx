@@ -37,6 +37,6 @@ export function FilterSelects({ filter, onChange, style }: FilterSelectsProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   select: { flexGrow: 1, flexShrink: 1, minWidth: 96 },
 });

@@ -21,7 +21,7 @@ interface DateInterval {
   endDate: LocalDate;
 }
 
-export type TimelinePeriod = DateInterval & StatusCounts;
+type TimelinePeriod = DateInterval & StatusCounts;
 
 export interface Timeline {
   unit: TimelineUnit;

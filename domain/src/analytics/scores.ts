@@ -9,7 +9,7 @@ const NPS_GROUPS = [
   { name: 'Detractors', minScore: 0, maxScore: 6, weight: -1 },
 ];
 
-export type NpsGroup = (typeof NPS_GROUPS)[number] & { categoryKeys: string[]; count: number };
+type NpsGroup = (typeof NPS_GROUPS)[number] & { categoryKeys: string[]; count: number };
 
 /** Returns `80.0%`, or a dash if `totalCount` is 0. */
 export function formatPercentage(count: number, totalCount: number): string {

@@ -4,7 +4,7 @@ import type { SearchTerm } from './parseSearchTerms';
 const MAX_CONTEXT_LENGTH = 14;
 
 /** A text split around its matching part. `prefix` is short, so that `match` fits the first line. */
-export interface SearchMatch {
+interface SearchMatch {
   prefix: string;
   match: string;
   suffix: string;

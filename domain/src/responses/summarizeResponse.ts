@@ -11,7 +11,7 @@ const CONTACT_TYPES: QuestionType[] = ['email', 'phone'];
 const SUBTITLE_ANSWER_COUNT = 2;
 
 /** Two lines that identify a response in a list. */
-export interface ResponseSummary {
+interface ResponseSummary {
   /** The first text answer, or the first answer if there is none. */
   title: string;
   /** The answer that the list's query selects, where the respondent stopped, or further answers. */

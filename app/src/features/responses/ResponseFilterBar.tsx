@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   column: { gap: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },
-  inlineSelects: { maxWidth: '50%' },
+  inlineSelects: { maxWidth: '50%', flexWrap: 'nowrap' },
 });
