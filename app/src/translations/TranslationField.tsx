@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The height of a badge, so that the input does not move when the badge disappears.
   header: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stacked: { gap: spacing.xs },
-  sideBySide: { flexDirection: 'row', gap: spacing.xl },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
   column: { flex: 1 },
   besideInput: {
     padding: spacing.sm,

@@ -2,6 +2,7 @@ import { getQuestionNumber, listQuestionsWithInvalidCondition } from '@form-kios
 import type { FormDefinition } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice, spacing } from '../../../ui';
 import { useEditorStore } from '../state/EditorStoreContext';
 import { formatInvalidConditions } from './formatInvalidConditions';
@@ -14,11 +15,13 @@ interface DependentsNoticeProps {
 /** Reports the conditions on question `sourceId` that its type, options or position invalidate. */
 export function DependentsNotice({ definition, sourceId }: DependentsNoticeProps): ReactNode {
   const { selectQuestion } = useEditorStore();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const dependents = listQuestionsWithInvalidCondition(definition).filter(
     ({ condition }) => condition?.questionId === sourceId,
   );
   const [first] = dependents;
-  if (first === undefined) {
+  // Above the keyboard, the notice would leave no space for the focused field.
+  if (first === undefined || isKeyboardVisible) {
     return null;
   }
   return (

@@ -18,7 +18,7 @@ import { QuestionFields } from './QuestionFields';
 /** The selected question's fields: a docked pane at the expanded breakpoint, otherwise a sheet. */
 export function QuestionInspector(): ReactNode {
   const styles = useStyles();
-  const { isExpanded } = useLayout();
+  const { isExpanded, isShort } = useLayout();
   const { selectQuestion } = useEditorStore();
   const { definition, selectedQuestionId = '', overlay } = useEditorSnapshot();
   const { duplicateQuestion, deleteQuestion } = useQuestionActions();
@@ -61,7 +61,7 @@ export function QuestionInspector(): ReactNode {
         {...panelProps}
         isFullHeight
         isVisible={question !== undefined && overlay === undefined}
-        footer={<DoneButton onPress={closeInspector} />}
+        footer={!isShort && <DoneButton onPress={closeInspector} />}
       />
     );
   }

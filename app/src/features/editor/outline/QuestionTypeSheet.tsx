@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.outlineVariant,

@@ -53,7 +53,7 @@ interface FirstQuestionSelectProps {
 function FirstQuestionSelect(props: FirstQuestionSelectProps): ReactNode {
   const { definition } = useEditorSnapshot();
   const options = [
-    { value: null, label: 'A new question at the end' },
+    { value: null, label: 'A new question' },
     ...definition.questions.map((question) => ({
       value: question.id,
       label: formatNumberedLabel(definition, question),
