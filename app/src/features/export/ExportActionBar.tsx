@@ -1,19 +1,8 @@
 import { XLSX_LIMITS, XlsxLimitError, type XlsxLimit } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useProAccess } from '../../entitlement/useProAccess';
 import type { CancellableTask } from '../../queries/useCancellableTask';
-import {
-  ActionBar,
-  Button,
-  formatCount,
-  formatNumber,
-  Notice,
-  ProgressBar,
-  spacing,
-  Text,
-  useAnnouncement,
-} from '../../ui';
+import { formatCount, formatNumber, TaskActionBar } from '../../ui';
 import type { ExportOptions } from './files/exportPlan';
 
 const XLSX_LIMIT_MESSAGES: Record<XlsxLimit, string> = {
@@ -31,63 +20,24 @@ interface ExportActionBarProps {
 
 export function ExportActionBar({ options, rowCount, task }: ExportActionBarProps): ReactNode {
   const { runWithProAccess } = useProAccess();
-  useAnnouncement(task.isRunning ? 'Exporting' : undefined);
-  if (task.isRunning) {
-    return (
-      <ActionBar>
-        <ExportProgress fraction={task.fraction} />
-        <Button key="cancel" label="Cancel" isProminent onPress={task.cancelTask} />
-      </ActionBar>
-    );
-  }
   return (
-    <ActionBar>
-      {task.error !== null && (
-        <Notice
-          tone="error"
-          title="Couldn’t export the file"
-          message={getErrorMessage(task.error)}
-          onDismiss={task.clearError}
-          style={styles.notice}
-        />
-      )}
-      <Button
-        key="export"
-        label={rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'response')}`}
-        icon="tray-arrow-up"
-        variant="filled"
-        isProminent
-        shouldGrow
-        isDisabled={rowCount === 0}
-        onPress={() => runWithProAccess(() => task.startTask(options))}
-      />
-    </ActionBar>
+    <TaskActionBar
+      task={task}
+      action={{
+        label: rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'response')}`,
+        icon: 'tray-arrow-up',
+        isDisabled: rowCount === 0,
+        onPress: () => runWithProAccess(() => task.startTask(options)),
+      }}
+      progressLabel="Exporting"
+      errorTitle="Couldn’t export the file"
+      errorMessage={getErrorMessage(task.error)}
+    />
   );
 }
 
-function ExportProgress({ fraction }: { fraction: number }): ReactNode {
-  return (
-    <View style={styles.progress}>
-      <View style={styles.progressLabels}>
-        <Text variant="labelLarge">Exporting…</Text>
-        <Text variant="labelLarge" color="onSurfaceVariant" style={styles.percentage}>
-          {Math.round(fraction * 100)}%
-        </Text>
-      </View>
-      <ProgressBar label="Export progress" fraction={fraction} />
-    </View>
-  );
-}
-
-function getErrorMessage(error: Error): string {
+function getErrorMessage(error: Error | null): string {
   return error instanceof XlsxLimitError
     ? XLSX_LIMIT_MESSAGES[error.limit]
     : 'Your responses are safe. Free some storage and try again.';
 }
-
-const styles = StyleSheet.create({
-  notice: { width: '100%' },
-  progress: { flex: 1, justifyContent: 'center', gap: spacing.xs, marginRight: spacing.xs },
-  progressLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  percentage: { fontVariant: ['tabular-nums'] },
-});
