@@ -16,6 +16,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testEnvironment: '<rootDir>/test/AppTestEnvironment.js',
   testTimeout: 30_000,
+  // React stops rendering for the rest of a file if a test ends with its microtask still faked.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
   transform: {
     ...preset.transform,
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
