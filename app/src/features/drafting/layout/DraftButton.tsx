@@ -14,7 +14,7 @@ export function DraftButton({ isDense, icon, ...buttonProps }: DraftButtonProps)
     <Button
       icon={isDense && isCompact ? undefined : icon}
       shouldGrow={!isExpanded}
-      style={buttonProps.variant === 'filled' && styles.mainButton}
+      style={isExpanded && buttonProps.variant === 'filled' && styles.mainButton}
       {...buttonProps}
     />
   );
