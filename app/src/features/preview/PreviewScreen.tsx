@@ -52,7 +52,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
         <StateView
           kind="empty"
           title="Nothing to preview yet"
-          message="Add a question, then try it here as people will see it."
+          message="Add a question, then try it here."
           action={{ label: 'Back to the editor', onPress: navigation.goBack }}
         />
       )}

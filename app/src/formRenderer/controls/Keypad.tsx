@@ -16,6 +16,8 @@ interface KeypadProps {
   confirmLabel?: string;
   /** Shows the keys as outlines and ignores presses. */
   isLocked?: boolean;
+  /** Two rows of six keys instead of four rows of three. */
+  isWide?: boolean;
 }
 
 /** A numeric keypad. Like a telephone's, it runs left to right in every language. */
@@ -47,13 +49,14 @@ export function Keypad(props: KeypadProps): ReactNode {
   }
 
   const renderDigitKey = (digit: string): ReactNode => renderKey(digit, () => onDigit(digit));
+  const emptyCell = props.isWide ? null : <View />;
   const deleteKey = renderKey(translate('delete'), onDelete, 'backspace-outline');
 
   return (
     <DirectionView direction="ltr" style={styles.keypad}>
-      <Grid columnCount={3} gap={metrics.gap}>
+      <Grid columnCount={props.isWide ? 6 : 3} gap={metrics.gap}>
         {[...'123456789'].map(renderDigitKey)}
-        {onConfirm === undefined ? <View /> : deleteKey}
+        {onConfirm === undefined ? emptyCell : deleteKey}
         {renderDigitKey('0')}
         {onConfirm === undefined ? deleteKey : renderKey(confirmLabel, onConfirm, 'check')}
       </Grid>

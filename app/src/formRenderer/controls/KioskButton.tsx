@@ -81,7 +81,7 @@ const useStyles = createRendererStyles(({ theme, metrics, isTablet, isStaffMode 
     maxWidth: '100%',
     minHeight: metrics.buttonHeight,
     justifyContent: 'center',
-    paddingHorizontal: isTablet ? spacing.xxl : spacing.md,
+    paddingHorizontal: metrics.padding + spacing.xxs,
     paddingVertical: spacing.xxs,
     borderRadius: isStaffMode ? radii.control : radii.pill,
   },

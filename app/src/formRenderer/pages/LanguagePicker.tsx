@@ -1,7 +1,7 @@
 import { LANGUAGES, type LanguageCode } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { radii, spacing } from '../../ui';
+import { DirectionView } from '../controls/DirectionView';
 import { KioskIcon } from '../controls/KioskIcon';
 import { KioskText } from '../controls/KioskText';
 import { KioskTouchable } from '../controls/KioskTouchable';
@@ -15,12 +15,18 @@ interface LanguagePickerProps {
   onSelect(language: LanguageCode): void;
 }
 
+/** The order of the chips is the same in every language, so that a selection does not mirror it. */
 export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): ReactNode {
   const { language: selectedLanguage, translate } = useRenderer();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={translate('language')} style={styles.picker}>
+    <DirectionView
+      direction="ltr"
+      role="radiogroup"
+      aria-label={translate('language')}
+      style={styles.picker}
+    >
       {languages.map((language) => {
         const isSelected = language === selectedLanguage;
         return (
@@ -39,14 +45,19 @@ export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): Re
           </KioskTouchable>
         );
       })}
-    </View>
+    </DirectionView>
   );
 }
 
-const useStyles = createRendererStyles(({ theme, metrics, isTablet }) => {
+const useStyles = createRendererStyles(({ theme, metrics, direction, isTablet }) => {
   const padding = isTablet ? 28 : spacing.lg;
   return {
-    picker: { flexDirection: 'row', flexWrap: 'wrap', gap: isTablet ? spacing.sm : spacing.xs },
+    picker: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: direction === 'rtl' ? 'flex-end' : 'flex-start',
+      gap: isTablet ? spacing.sm : spacing.xs,
+    },
     chip: {
       minHeight: metrics.touchTarget,
       flexGrow: isTablet ? 0 : 1,

@@ -8,7 +8,7 @@ import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
 
 const LONG_TEXT_LENGTHS = { display: 48, question: 80 };
-const LONG_TEXT_SCALE = 0.7;
+const REDUCED_SCALE = 0.7;
 const MIN_SCALE = 0.55;
 /** The average advance of a Young Serif letter, as a fraction of the font size. */
 const LETTER_WIDTH_RATIO = 0.6;
@@ -40,7 +40,8 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
   // The size also shrinks until the longest word fits on a line, so that no word is split.
   const wordLengths = text.match(WORD)?.map((word) => word.length) ?? [1];
   const wordWidth = Math.max(...wordLengths) * metrics.typeScale[variant][0] * LETTER_WIDTH_RATIO;
-  const maxScale = countCodePoints(text) > LONG_TEXT_LENGTHS[variant] ? LONG_TEXT_SCALE : 1;
+  const isReduced = layout.isShort || countCodePoints(text) > LONG_TEXT_LENGTHS[variant];
+  const maxScale = isReduced ? REDUCED_SCALE : 1;
   const scale = clamp(width / wordWidth, MIN_SCALE, maxScale);
 
   return (

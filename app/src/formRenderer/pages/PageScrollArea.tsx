@@ -1,25 +1,37 @@
-import { useContext, useId, type ComponentProps, type ReactNode } from 'react';
+import { useContext, useId, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { ScrollArea, spacing } from '../../ui';
+import { radii, ScrollArea, spacing } from '../../ui';
+import { KioskIcon } from '../controls/KioskIcon';
 import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
 
 const FADE_HEIGHT = spacing.md;
-const SCROLL_EVENT_INTERVAL_MILLISECONDS = 250;
+const SCROLL_EVENT_INTERVAL_MILLISECONDS = 16;
 
-/** The scrolling part of a page. Content that overflows fades out at the edges. */
+/** The scrolling part of a page. Content that overflows fades out, and a chevron points to it. */
 export function PageScrollArea(props: ComponentProps<typeof ScrollArea>): ReactNode {
   const { style, contentContainerStyle, ...scrollProps } = props;
-  const { layout } = useRenderer();
+  const { theme, layout } = useRenderer();
   const { onActivity } = useContext(FormHostContext);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const hasOverflow = contentHeight - viewportHeight > 2 * FADE_HEIGHT;
   return (
-    <View style={[styles.container, style]}>
+    <View
+      style={[styles.container, style]}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+    >
       <ScrollArea
         alwaysBounceVertical={false}
         persistentScrollbar
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MILLISECONDS}
-        onScroll={() => onActivity()}
+        onScroll={(event) => {
+          onActivity();
+          setIsAtTop(event.nativeEvent.contentOffset.y < FADE_HEIGHT);
+        }}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[
           styles.content,
           { paddingHorizontal: layout.gutter },
@@ -29,6 +41,11 @@ export function PageScrollArea(props: ComponentProps<typeof ScrollArea>): ReactN
       />
       <EdgeFade style={styles.topFade} />
       <EdgeFade style={styles.bottomFade} />
+      {hasOverflow && isAtTop && (
+        <View style={[styles.overflowHint, { backgroundColor: theme.track }]}>
+          <KioskIcon name="chevron-down" />
+        </View>
+      )}
     </View>
   );
 }
@@ -58,4 +75,13 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', right: 0, left: 0, pointerEvents: 'none' },
   topFade: { top: 0, transform: [{ scaleY: -1 }] },
   bottomFade: { bottom: 0 },
+  overflowHint: {
+    position: 'absolute',
+    bottom: spacing.xxs,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
 });

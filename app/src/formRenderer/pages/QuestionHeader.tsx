@@ -71,7 +71,7 @@ const useStyles = createRendererStyles(({ theme, layout, isTablet }) => ({
     gap: spacing.md,
     paddingHorizontal: layout.gutter,
     paddingTop: isTablet ? spacing.lg : spacing.sm,
-    paddingBottom: spacing.xxs,
+    paddingBottom: isTablet ? spacing.sm : spacing.xxs,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   brand: { flex: 1 },

@@ -80,7 +80,7 @@ export function WelcomePage({ session, settings }: WelcomePageProps): ReactNode 
   );
 }
 
-const useStyles = createRendererStyles(({ insets, isTablet, isLandscape }) => ({
+const useStyles = createRendererStyles(({ insets, layout, isTablet, isLandscape }) => ({
   page: { flex: 1, flexDirection: isLandscape ? 'row' : 'column', overflow: 'hidden' },
   scrollArea: {
     flex: 1,
@@ -91,7 +91,7 @@ const useStyles = createRendererStyles(({ insets, isTablet, isLandscape }) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.xl,
+    gap: layout.isShort ? spacing.sm : spacing.xl,
     paddingVertical: isTablet ? spacing.xxl : spacing.lg,
     paddingEnd: isTablet ? spacing.section : spacing.xl,
   },

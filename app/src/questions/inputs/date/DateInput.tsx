@@ -15,7 +15,7 @@ const NO_DIGITS = { day: '', month: '', year: '' };
 
 /** Three fields and a keypad. In staff mode the keypad shows only while a field is active. */
 export function DateInput({ question, input, error, onChange }: InputProps): ReactNode {
-  const { locale, layout, isLandscape, isStaffMode, translate } = useRenderer();
+  const { locale, layout, isLandscape, isTablet, isStaffMode, translate } = useRenderer();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
   const parts = useMemo(() => listDateParts(locale), [locale]);
@@ -24,7 +24,7 @@ export function DateInput({ question, input, error, onChange }: InputProps): Rea
     isStaffMode ? parts.length : getFirstIncompleteIndex(digits, parts),
   );
   const entry = { digits, parts, activeIndex };
-  const hasTwoPanes = isLandscape && !layout.isCompact && !isStaffMode;
+  const hasTwoPanes = isLandscape && isTablet;
 
   function updateEntry({ digits: { day, month, year }, activeIndex: nextIndex }: DateEntry): void {
     setActiveIndex(nextIndex);
@@ -68,6 +68,7 @@ export function DateInput({ question, input, error, onChange }: InputProps): Rea
       {(!isStaffMode || activeIndex < parts.length) && (
         <View style={hasTwoPanes && styles.keypadPane}>
           <Keypad
+            isWide={layout.isShort && !layout.isCompact}
             onDigit={(digit) => updateEntry(appendDigit(entry, digit))}
             onDelete={() => updateEntry(deleteDigit(entry))}
           />
@@ -77,12 +78,12 @@ export function DateInput({ question, input, error, onChange }: InputProps): Rea
   );
 }
 
-const useStyles = createRendererStyles(({ theme, metrics, isTablet }) => ({
-  stack: { gap: metrics.padding },
+const useStyles = createRendererStyles(({ theme, metrics, layout }) => ({
+  stack: { gap: layout.isShort ? metrics.gap : metrics.padding },
   panes: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: isTablet ? spacing.section : spacing.md,
+    gap: spacing.section,
   },
   fieldsPane: { flex: 4 },
   keypadPane: { flex: 3 },

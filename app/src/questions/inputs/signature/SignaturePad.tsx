@@ -12,7 +12,7 @@ import { spacing } from '../../../ui';
 import { StrokeCanvas } from './StrokeCanvas';
 
 /** The drawing area takes at most this fraction of the viewport's height. */
-const MAX_HEIGHT_FRACTION = 0.36;
+const MAX_HEIGHT_FRACTION = 0.34;
 const MIN_MAX_WIDTH = 360;
 
 interface SignaturePadProps {
