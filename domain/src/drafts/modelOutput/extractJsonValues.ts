@@ -6,6 +6,8 @@ const VALUE_START = /\{\s*(?:["'“]|\/[/*]|\w+\s*:)|\[\s*\{|^\[/gm;
 /** A string spans lines only if a delimiter follows it, so a stray quote affects one line. */
 const TOKEN = /"(?:[^"\\]|\\.){0,2000}"(?=[,}\]])|"(?:[^"\\\n]|\\.)*"?|[[\]{}]|```/g;
 const CODE_FENCE = '```';
+/** `jsonrepair` takes quadratic time to close deeply nested brackets. */
+const MAX_BRACKET_DEPTH = 20;
 const ESCAPE_SEQUENCE = /\\(["'\\/bfnrtu])?/g;
 
 interface Span {
@@ -21,11 +23,14 @@ export function extractJsonValues(text: string): unknown[] {
   const startPattern = new RegExp(VALUE_START);
   for (let start = startPattern.exec(text); start !== null; start = startPattern.exec(text)) {
     const { json, nextIndex } = readSpan(text, start.index);
+    startPattern.lastIndex = nextIndex;
+    if (json === '') {
+      continue;
+    }
     const [error, value] = attempt((): unknown => JSON.parse(jsonrepair(escapeBackslashes(json))));
     if (error === null) {
       values.push(value);
     }
-    startPattern.lastIndex = nextIndex;
   }
   return values;
 }
@@ -37,7 +42,7 @@ function readSpan(text: string, startIndex: number): Span {
   let depth = 0;
   let objectEndIndex = startIndex;
   for (const { 0: token, index } of text.matchAll(tokenPattern)) {
-    if (token === CODE_FENCE) {
+    if (token === CODE_FENCE || depth > MAX_BRACKET_DEPTH) {
       return { json: text.slice(startIndex, objectEndIndex), nextIndex: index };
     }
     if (token === '{' || token === '[') {
