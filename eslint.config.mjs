@@ -7,6 +7,16 @@ import typescript from 'typescript-eslint';
 const SOURCE_FILES = ['{domain,app,server}/src/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
+/** APIs that Hermes lacks although the TypeScript libraries in use declare them. */
+const NON_HERMES_PROPERTIES = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Symbol', property: 'dispose' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+].map((api) => ({ ...api, message: 'Hermes does not implement it on every platform.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist', 'app/android', 'app/ios', 'test-results']),
   javascript.configs.recommended,
@@ -30,6 +40,17 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{domain,app}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'URL', message: 'The URL class of React Native neither validates nor resolves.' },
+      ],
+      'no-restricted-properties': ['error', ...NON_HERMES_PROPERTIES],
+    },
   },
   {
     files: SOURCE_FILES,
