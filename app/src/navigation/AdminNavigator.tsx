@@ -16,7 +16,7 @@ import { FillInScreen } from '../features/staffMode/FillInScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { SignInCodeScreen } from '../features/subscription/SignInCodeScreen';
 import { SignInScreen } from '../features/subscription/SignInScreen';
-import { SnackbarProvider } from '../ui';
+import { SnackbarProvider, useAppTheme } from '../ui';
 import { FormScreen } from './FormScreen';
 import { FormsRoute } from './FormsRoute';
 import type { RouteParams } from './routes';
@@ -24,19 +24,24 @@ import { SettingsRoute } from './SettingsRoute';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** From iOS 26 a rightward swipe anywhere closes a screen, which competes with a signature. */
+const ANSWER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function AdminNavigator(): ReactNode {
+  // On iOS a screen's view controller overrides `StatusBar`, and defaults to the system's theme.
+  const statusBarStyle = useAppTheme().dark ? 'light' : 'dark';
   return (
     <SnackbarProvider>
       <KioskLaunchProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
           <Stack.Screen name="Forms" component={FormsRoute} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="Form" component={FormScreen} />
           <Stack.Screen name="Settings" component={SettingsRoute} />
           <Stack.Screen name="AiDraft" component={AiDraftScreen} />
           <Stack.Screen name="BuildFromText" component={BuildFromTextScreen} />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen name="FillIn" component={FillInScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} options={ANSWER_SCREEN_OPTIONS} />
+          <Stack.Screen name="FillIn" component={FillInScreen} options={ANSWER_SCREEN_OPTIONS} />
           <Stack.Screen name="ResponseDetail" component={ResponseDetailScreen} />
           <Stack.Screen name="MatchingResponses" component={MatchingResponsesScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
