@@ -20,7 +20,8 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
   return (
     <View style={styles.target}>
       <PaperSwitch
-        aria-label={label}
+        // React Native's Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

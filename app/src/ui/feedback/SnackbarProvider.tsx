@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useRequiredContext } from '../../useRequiredContext';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -39,6 +40,9 @@ export function SnackbarProvider({ isNested, children }: SnackbarProviderProps):
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
   }, []);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // The offset keeps a screen's `ActionBar` uncovered.
+  const screenWrapperStyle = [styles.wrapper, { bottom: keyboardHeight + spacing.page }];
   useAnnouncement(snackbar?.message);
 
   return (
@@ -52,7 +56,7 @@ export function SnackbarProvider({ isNested, children }: SnackbarProviderProps):
           duration={snackbar.action ? ACTION_DURATION_MILLISECONDS : MESSAGE_DURATION_MILLISECONDS}
           onDismiss={() => setSnackbar(undefined)}
           pointerEvents={snackbar.action ? 'box-none' : 'none'}
-          wrapperStyle={isNested ? styles.nestedWrapper : styles.wrapper}
+          wrapperStyle={isNested ? styles.nestedWrapper : screenWrapperStyle}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -68,8 +72,7 @@ export function useSnackbar(): ShowSnackbar {
 }
 
 const styles = StyleSheet.create({
-  // The offset keeps a screen's `ActionBar` uncovered.
-  wrapper: { bottom: spacing.page, maxWidth: sizes.narrowContentWidth, alignSelf: 'center' },
+  wrapper: { maxWidth: sizes.narrowContentWidth, alignSelf: 'center' },
   nestedWrapper: { paddingHorizontal: 0, paddingBottom: 0 },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.control },
 });

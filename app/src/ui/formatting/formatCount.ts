@@ -1,6 +1,9 @@
+// On Hermes, each `toLocaleString` call would create a new system formatter.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Returns `1,284`. The admin area is in English. */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Returns `1 response` or `1,284 responses`. */

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ComponentRef, type RefObject } from 'react';
 import { Keyboard, useWindowDimensions, type LayoutRectangle, type View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import type { DismissibleProps } from './Overlay';
 
 interface MenuAnchor {
@@ -15,13 +16,19 @@ export function useMenuAnchor(): MenuAnchor {
   const [isVisible, setIsVisible] = useState(false);
   const [anchor, setAnchor] = useState({ x: 0, y: 0, width: 0, height: 0 });
 
-  // `windowSize` is a dependency because rotation moves the anchor.
+  // Rotation, which changes `windowSize`, and a closing keyboard both move the anchor.
   useEffect(() => {
-    if (isVisible) {
+    if (!isVisible) {
+      return undefined;
+    }
+    function measureAnchor(): void {
       anchorRef.current?.measureInWindow((x, y, width, height) =>
         setAnchor({ x, y, width, height }),
       );
     }
+    measureAnchor();
+    const subscription = KeyboardEvents.addListener('keyboardDidHide', measureAnchor);
+    return () => subscription.remove();
   }, [isVisible, windowSize]);
 
   function openMenu(): void {
