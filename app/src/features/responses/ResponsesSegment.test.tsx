@@ -1,11 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import {
-  buildDefinition,
-  buildOptions,
-  buildQuestion,
-  TEST_TIME,
-} from '../../../../domain/test/builders';
+import { buildDefinition, buildQuestion, TEST_TIME } from '../../../../domain/test/builders';
 import { seedForm } from '../../../dev/sampleData/seedForm';
 import { createTestServices } from '../../../test/createTestServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
