@@ -1,6 +1,8 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = [
+  // The headless shell opens pages about twice as fast as the full browser.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
