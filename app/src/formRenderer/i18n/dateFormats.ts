@@ -34,8 +34,9 @@ export function listDateParts(locale: string): DatePart[] {
   return sortExampleParts(locale).map(({ part }) => part);
 }
 
+/** A no-break space would join the parts into one left-to-right number in Arabic text. */
 export function formatExampleDate(locale: string): string {
   return sortExampleParts(locale)
     .map(({ digits }) => digits)
-    .join('\u00A0');
+    .join(' ');
 }

@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useContext, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { AccessibilityInfo, type Text } from 'react-native';
 import { motion } from '../../ui';
+import { estimateLongestWordWidth } from '../controls/estimateLongestWordWidth';
 import { KioskText } from '../controls/KioskText';
 import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
@@ -10,10 +11,6 @@ import { useRenderer } from '../RendererContext';
 const LONG_TEXT_LENGTHS = { display: 48, question: 80 };
 const REDUCED_SCALE = 0.7;
 const MIN_SCALE = 0.55;
-/** The average advance of a Young Serif letter, as a fraction of the font size. */
-const LETTER_WIDTH_RATIO = 0.6;
-/** Latin, Greek and Cyrillic words. */
-const WORD = /[A-Za-z\u00C0-\u024F\u0370-\u0481]+/g;
 
 interface PageHeadingProps {
   text: string;
@@ -37,9 +34,7 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
     return () => clearTimeout(timeout);
   }, [isInteractive]);
 
-  // The size also shrinks until the longest word fits on a line, so that no word is split.
-  const wordLengths = text.match(WORD)?.map((word) => word.length) ?? [1];
-  const wordWidth = Math.max(...wordLengths) * metrics.typeScale[variant][0] * LETTER_WIDTH_RATIO;
+  const wordWidth = estimateLongestWordWidth(text, 'serif', metrics.typeScale[variant][0]);
   const isReduced = layout.isShort || countCodePoints(text) > LONG_TEXT_LENGTHS[variant];
   const maxScale = isReduced ? REDUCED_SCALE : 1;
   const scale = clamp(width / wordWidth, MIN_SCALE, maxScale);

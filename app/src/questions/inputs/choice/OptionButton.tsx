@@ -1,11 +1,15 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { estimateLongestWordWidth } from '../../../formRenderer/controls/estimateLongestWordWidth';
 import { KioskIcon } from '../../../formRenderer/controls/KioskIcon';
 import { KioskText } from '../../../formRenderer/controls/KioskText';
 import { KioskTouchable } from '../../../formRenderer/controls/KioskTouchable';
 import { useFieldBoxStyles } from '../../../formRenderer/controls/useFieldBoxStyles';
 import { createRendererStyles, useRenderer } from '../../../formRenderer/RendererContext';
 import { radii } from '../../../ui';
+
+const MIN_LABEL_SCALE = 0.75;
 
 interface OptionButtonProps {
   role: 'radio' | 'checkbox';
@@ -18,9 +22,11 @@ interface OptionButtonProps {
 
 export function OptionButton(props: OptionButtonProps): ReactNode {
   const { role, label, isSelected, onPress, isCentered, hasError } = props;
-  const { metrics } = useRenderer();
+  const { metrics, viewport, layout } = useRenderer();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
+  const labelWidth = viewport.width - 2 * layout.gutter - 3 * metrics.padding - metrics.markSize;
+  const wordWidth = estimateLongestWordWidth(label, 'medium', metrics.typeScale.answer[0]);
   return (
     <KioskTouchable
       role={role}
@@ -41,7 +47,12 @@ export function OptionButton(props: OptionButtonProps): ReactNode {
           <KioskIcon name="check-bold" color="accent" size={metrics.markSize * 0.65} />
         )}
       </View>
-      <KioskText variant="answer" color={isSelected ? 'onAccent' : 'text'} style={styles.label}>
+      <KioskText
+        variant="answer"
+        scale={clamp(labelWidth / wordWidth, MIN_LABEL_SCALE, 1)}
+        color={isSelected ? 'onAccent' : 'text'}
+        style={styles.label}
+      >
         {label}
       </KioskText>
     </KioskTouchable>
