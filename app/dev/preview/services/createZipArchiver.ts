@@ -23,7 +23,9 @@ export function createZipArchiver(files: FakeFileSystem): Archiver {
   }
 
   async function listZipEntries(archivePath: string): Promise<Entry[]> {
-    return new ZipReader(new Uint8ArrayReader(await files.readBytes(archivePath))).getEntries();
+    const reader = new Uint8ArrayReader(await files.readBytes(archivePath));
+    // Like the native library, it lists an unsafe path as it is and verifies each checksum.
+    return new ZipReader(reader, { filenameValidation: 'tolerant', checkCrc32: true }).getEntries();
   }
 
   async function extractEntries({

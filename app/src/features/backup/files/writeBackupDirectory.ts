@@ -17,7 +17,7 @@ import { createProgressCounter } from './taskProgress';
 
 export interface BackupSelection {
   kind: BackupManifest['kind'];
-  forms: Pick<FormSummary, 'id' | 'title' | 'responseCount'>[];
+  forms: Pick<FormSummary, 'id' | 'responseCount'>[];
 }
 
 type BackupServices = Pick<AppServices, 'database' | 'files' | 'clock'>;

@@ -3,7 +3,17 @@ import { useState, type ReactNode } from 'react';
 import type { FormSummary } from '../../../database/formSummaries';
 import { getCurrentDate } from '../../../services/Clock';
 import { useServices } from '../../../services/useServices';
-import { ActionBar, Badge, Button, formatDate, Notice, ScreenContent } from '../../../ui';
+import {
+  ActionBar,
+  Badge,
+  Button,
+  formatDate,
+  Notice,
+  radii,
+  ScreenContent,
+  Skeleton,
+  SkeletonBlock,
+} from '../../../ui';
 import { ScreenIntro } from '../ScreenIntro';
 import { ConfirmRetentionDialog } from './ConfirmRetentionDialog';
 import { RetentionDaysField } from './RetentionDaysField';
@@ -52,6 +62,11 @@ export function RetentionForm({ form, state }: RetentionFormProps): ReactNode {
         {state?.status === 'paused' && <DateCheckNotice />}
         <RetentionDaysField text={daysText} isValid={isDaysTextValid} onChange={setDaysText} />
         {preview && <RetentionPreviewCard preview={preview} responseCount={form.responseCount} />}
+        {previewQuery.isLoading && (
+          <Skeleton>
+            <SkeletonBlock height={200} borderRadius={radii.card} />
+          </Skeleton>
+        )}
         {previewQuery.isError && (
           <Notice
             tone="error"
