@@ -12,7 +12,7 @@ import { useBillingActions } from './useBillingActions';
 const PRIVACY_TEXT = 'No ads, no tracking. Responses stay on this device.';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
-  const { isExpanded } = useLayout();
+  const { isCompact, isExpanded, isShort } = useLayout();
   const actions = <PaywallActions billing={useBillingActions()} onContinue={navigation.goBack} />;
 
   if (isExpanded) {
@@ -36,7 +36,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   return (
     <Screen>
       <AppBar isModal onBack={navigation.goBack} />
-      <ScreenContent isNarrow style={styles.stack}>
+      <ScreenContent isNarrow style={isCompact || isShort ? styles.phoneStack : styles.tabletStack}>
         <PaywallHero />
         <PlanSummary />
         <ProFeatureList />
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   },
   detailPane: { flex: 5, marginLeft: spacing.xxxl },
   details: { justifyContent: 'center', paddingTop: spacing.xxxl, paddingBottom: 0 },
-  stack: { paddingTop: 0 },
+  phoneStack: { paddingTop: 0 },
+  tabletStack: { gap: spacing.xxxl, paddingTop: spacing.xl },
 });
