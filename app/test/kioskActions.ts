@@ -27,14 +27,13 @@ export async function advanceSeconds(secondCount) {
   }
 }
 
-/** Starts a kiosk on fake timers, with an idle timeout of 30 seconds. */
+/** Starts the app on real timers and a kiosk on fake timers, with an idle timeout of 30 seconds. */
 export async function launchKiosk({
   questions = buildDefinition().questions,
   pin,
   platform,
   ...overrides
 } = {}) {
-  jest.useFakeTimers();
   const services = await createTestServices({ crypto: synchronousCrypto, ...overrides });
   const { formId } = await seedForm(services, {
     definition: buildDefinition({ questions }),
@@ -42,6 +41,8 @@ export async function launchKiosk({
   });
   const recoveryCode = pin && (await setKioskPin(services, formId, pin));
   const app = await renderApp({ services, platform });
+  await screen.findByLabelText(/^Launch kiosk/);
+  jest.useFakeTimers();
   await pressControl(/^Launch kiosk/);
   if (pin === undefined) {
     await pressControl('Launch without PIN');
@@ -54,6 +55,7 @@ export async function launchKiosk({
 export async function killAndRestart({ services, unmount }, overrides = {}) {
   services.connection.shouldFail = () => true;
   await unmount();
+  jest.useRealTimers();
   const { files, clock, crypto } = services;
   const connection = createTestConnection(services.connection.sqliteDatabase);
   return renderApp({

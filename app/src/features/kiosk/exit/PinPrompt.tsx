@@ -19,6 +19,8 @@ import { PinEntryStatus } from './PinEntryStatus';
 import { usePinEntry, type PinEntry, type PinEntryOptions } from './usePinEntry';
 
 const KEYPAD_WIDTH = 344;
+/** A shorter portrait window shows only the title, so that the buttons below the keypad fit. */
+const MIN_HEIGHT_FOR_MESSAGE = 700;
 
 const TEXTS = {
   pin: {
@@ -99,7 +101,17 @@ function PromptHeading({ entry }: { entry: PinEntry }): ReactNode {
   const styles = useStyles();
   const { caption, title, message } = TEXTS[entry.isLocked ? 'locked' : entry.secretKind];
   const captionColor = entry.isLocked ? 'error' : 'accent';
+  const { viewport, isLandscape } = useRenderer();
   useAnnouncement(title);
+  if (!isLandscape && viewport.height < MIN_HEIGHT_FOR_MESSAGE) {
+    return (
+      <View style={styles.heading}>
+        <KioskText variant="input" face="serif" headingLevel={1}>
+          {title}
+        </KioskText>
+      </View>
+    );
+  }
   return (
     <View style={styles.heading}>
       <View style={styles.caption}>

@@ -13,6 +13,8 @@ import {
 import { KIOSK_THEMES, SegmentedControl, spacing, Text, useLayout } from '../../../ui';
 import { DeviceFrame } from './DeviceFrame';
 
+const MIN_TAB_WIDTH = 92;
+
 const PAGE_OPTIONS = [
   { value: 'welcome', label: 'Welcome' },
   { value: 'question', label: 'Question' },
@@ -55,6 +57,7 @@ export function LivePreview({ definition, settings }: LivePreviewProps): ReactNo
           options={options}
           value={page}
           onChange={setSelectedPage}
+          style={!isCompact && { minWidth: options.length * MIN_TAB_WIDTH }}
         />
       </View>
       <DeviceFrame viewport={windowSize}>
