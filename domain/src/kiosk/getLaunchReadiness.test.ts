@@ -5,7 +5,7 @@ import { getLaunchReadiness } from './getLaunchReadiness';
 const PUBLISHED_FORM = {
   formStatus: 'published',
   workingCopy: buildDefinition(),
-  currentVersion: { number: 3, definition: buildDefinition() },
+  currentVersion: { name: '3', definition: buildDefinition() },
 };
 
 test.each([
@@ -19,12 +19,12 @@ test.each([
   [
     'a form with valid edits',
     { workingCopy: buildDefinition({ title: 'Lobby' }) },
-    { status: 'changed', isPublishable: true, versionNumber: 3 },
+    { status: 'changed', isPublishable: true, versionName: '3' },
   ],
   [
     'a form with invalid edits',
     { workingCopy: buildDefinition({ questions: [] }) },
-    { status: 'changed', isPublishable: false, versionNumber: 3 },
+    { status: 'changed', isPublishable: false, versionName: '3' },
   ],
 ])('getLaunchReadiness classifies %s', (_description, overrides, expected) => {
   expect(getLaunchReadiness({ ...PUBLISHED_FORM, ...overrides })).toEqual(expected);

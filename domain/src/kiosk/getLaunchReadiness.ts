@@ -3,19 +3,18 @@ import {
   listPublishProblems,
   type FormDefinition,
   type FormStatus,
-  type FormVersion,
 } from '../forms';
 
 export type LaunchReadiness =
   | { status: 'ready' }
   | { status: 'archived' }
   | { status: 'unpublished'; isPublishable: boolean }
-  | { status: 'changed'; isPublishable: boolean; versionNumber: number };
+  | { status: 'changed'; isPublishable: boolean; versionName: string };
 
 interface LaunchCandidate {
   formStatus: FormStatus;
   workingCopy: FormDefinition;
-  currentVersion: Pick<FormVersion, 'number' | 'definition'> | undefined;
+  currentVersion: { name: string; definition: FormDefinition } | undefined;
 }
 
 export function getLaunchReadiness(candidate: LaunchCandidate): LaunchReadiness {
@@ -30,5 +29,5 @@ export function getLaunchReadiness(candidate: LaunchCandidate): LaunchReadiness 
   if (hasSameContent(workingCopy, currentVersion.definition)) {
     return { status: 'ready' };
   }
-  return { status: 'changed', isPublishable, versionNumber: currentVersion.number };
+  return { status: 'changed', isPublishable, versionName: currentVersion.name };
 }

@@ -73,10 +73,10 @@ function getDialogContent(
       return {
         title: 'Your latest changes aren’t published',
         message: obstacle.isPublishable
-          ? `People will see v${obstacle.versionNumber} unless you publish them.`
-          : `They aren’t ready to publish, so people will see v${obstacle.versionNumber}.`,
+          ? `People will see v${obstacle.versionName} unless you publish them.`
+          : `They aren’t ready to publish, so people will see v${obstacle.versionName}.`,
         secondaryAction: {
-          label: `Launch v${obstacle.versionNumber}`,
+          label: `Launch v${obstacle.versionName}`,
           onPress: launch.acceptObstacle,
         },
         mainAction: obstacle.isPublishable ? publishAction : editAction,

@@ -1,6 +1,6 @@
-import { getLaunchReadiness, type LaunchReadiness } from '@form-kiosk/domain';
+import { getLaunchReadiness, getVersionName, type LaunchReadiness } from '@form-kiosk/domain';
 import { getForm } from '../../../database/forms';
-import { getFormVersion } from '../../../database/formVersions';
+import { listFormVersions } from '../../../database/formVersions';
 import { hasKioskPin } from '../../../database/kioskPins';
 import type { AppServices } from '../../../services/AppServices';
 
@@ -21,8 +21,9 @@ export async function findLaunchObstacle(
   { formId, acceptedObstacles }: LaunchRequest,
 ): Promise<LaunchObstacle | undefined> {
   const { status: formStatus, draft, currentVersionId } = await getForm(database, formId);
-  const currentVersion =
-    currentVersionId === null ? undefined : await getFormVersion(database, currentVersionId);
+  const versions = await listFormVersions(database, formId);
+  const version = versions.find(({ id }) => id === currentVersionId);
+  const currentVersion = version && { ...version, name: getVersionName(version, versions) };
 
   const readiness = getLaunchReadiness({ formStatus, workingCopy: draft, currentVersion });
   if (readiness.status !== 'ready' && !acceptedObstacles.includes(readiness.status)) {
