@@ -7,13 +7,16 @@ import { AVAILABILITY_TEXTS } from './model/availabilityTexts';
 import { useModelAvailability } from './model/useModelAvailability';
 
 export function DraftingSettingsSection(): ReactNode {
-  const { isCloudAiEnabled, hasAndroidModelConsent } = usePreferences();
+  const preferences = usePreferences();
   const { data: availability } = useModelAvailability();
-  const { mutate: updatePreferences } = useUpdatePreferences();
+  const update = useUpdatePreferences();
   const showSnackbar = useSnackbar();
+  // A native switch moves back unless its value changes without waiting for the write.
+  const pendingChanges = update.isPending ? update.variables : {};
+  const { isCloudAiEnabled, hasAndroidModelConsent } = { ...preferences, ...pendingChanges };
 
   function savePreferences(changes: Partial<Preferences>): void {
-    updatePreferences(changes, {
+    update.mutate(changes, {
       onError: () => showSnackbar('Couldn’t save this setting. Try again.'),
     });
   }

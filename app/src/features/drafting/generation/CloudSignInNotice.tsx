@@ -1,16 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useServices } from '../../../services/useServices';
 import { Notice } from '../../../ui';
+import { useAccount } from '../../subscription/useAccount';
 
 export function CloudSignInNotice(): ReactNode {
-  const { authProvider } = useServices();
   const navigation = useAppNavigation();
-  const { data: isSignedOut } = useQuery({
-    queryKey: ['isSignedOut'],
-    queryFn: async () => (await authProvider.findAccount()) === undefined,
-  });
+  const isSignedOut = useAccount().data === null;
   if (!isSignedOut) {
     return null;
   }

@@ -1,13 +1,13 @@
-import { addLocalDays, type ResponseFilter } from '@form-kiosk/domain';
+import { addLocalDays } from '@form-kiosk/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DateRange } from '../../../responseFilters/formatDateRange';
 import { getCurrentDate } from '../../../services/Clock';
 import { useServices } from '../../../services/useServices';
 import { DateField, Field, SegmentedControl, spacing, Text } from '../../../ui';
 
 const RECENT_DAY_COUNT = 30;
 
-type DateRange = Pick<ResponseFilter, 'startDate' | 'endDate'>;
 type DateMode = 'all' | 'recent' | 'custom';
 
 const MODE_OPTIONS: { value: DateMode; label: string }[] = [
