@@ -49,8 +49,8 @@ export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): Re
   );
 }
 
-const useStyles = createRendererStyles(({ theme, metrics, direction, isTablet }) => {
-  const padding = isTablet ? 28 : spacing.lg;
+const useStyles = createRendererStyles(({ theme, metrics, layout, direction, isTablet }) => {
+  const padding = isTablet ? spacing.xl : spacing.lg;
   return {
     picker: {
       flexDirection: 'row',
@@ -60,7 +60,8 @@ const useStyles = createRendererStyles(({ theme, metrics, direction, isTablet })
     },
     chip: {
       minHeight: metrics.touchTarget,
-      flexGrow: isTablet ? 0 : 1,
+      maxWidth: '50%',
+      flexGrow: layout.isCompact ? 1 : 0,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

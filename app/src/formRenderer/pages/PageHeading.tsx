@@ -9,6 +9,7 @@ import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
 
 const LONG_TEXT_LENGTHS = { display: 48, question: 80 };
+const MIN_HEIGHT_FOR_FULL_SIZE = 670;
 const REDUCED_SCALE = 0.7;
 const MIN_SCALE = 0.55;
 
@@ -35,7 +36,9 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
   }, [isInteractive]);
 
   const wordWidth = estimateLongestWordWidth(text, 'serif', metrics.typeScale[variant][0]);
-  const isReduced = layout.isShort || countCodePoints(text) > LONG_TEXT_LENGTHS[variant];
+  const isReduced =
+    viewport.height < MIN_HEIGHT_FOR_FULL_SIZE ||
+    countCodePoints(text) > LONG_TEXT_LENGTHS[variant];
   const maxScale = isReduced ? REDUCED_SCALE : 1;
   const scale = clamp(width / wordWidth, MIN_SCALE, maxScale);
 

@@ -19,7 +19,7 @@ const MAX_STAR_SIZE_RATIO = 1.3;
 
 export function RatingInput(props: InputProps<QuestionByType['rating']>): ReactNode {
   const { question, input, onChange } = props;
-  const { theme, metrics, layout, translate } = useRenderer();
+  const { theme, metrics, layout, isStaffMode, translate } = useRenderer();
   const total = question.ratingMax;
   const rating = input?.kind === 'scale' ? input.value : 0;
   const columnCount = layout.isExpanded ? total : Math.min(total, WRAPPED_COLUMN_COUNT);
@@ -51,14 +51,16 @@ export function RatingInput(props: InputProps<QuestionByType['rating']>): ReactN
         </Grid>
       </View>
       <ScaleLabels question={question} columnCount={columnCount}>
-        <KioskText
-          aria-hidden
-          variant="input"
-          face="semiBold"
-          style={rating === 0 && styles.hidden}
-        >
-          {translate('position', { position: rating, total })}
-        </KioskText>
+        {(rating > 0 || !isStaffMode) && (
+          <KioskText
+            aria-hidden
+            variant="input"
+            face="semiBold"
+            style={rating === 0 && styles.hidden}
+          >
+            {translate('position', { position: rating, total })}
+          </KioskText>
+        )}
       </ScaleLabels>
       <ClearAnswerButton {...props} />
     </View>

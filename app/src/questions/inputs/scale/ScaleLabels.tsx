@@ -21,6 +21,9 @@ export function ScaleLabels({ question, columnCount, children }: ScaleLabelsProp
     return values.length > columnCount && label.trim() !== '' ? `${value} = ${label}` : label;
   }
 
+  if (!children && !question.minLabel && !question.maxLabel) {
+    return null;
+  }
   return (
     <View style={styles.row}>
       <KioskText variant={variant} color="textMuted" style={styles.minLabel}>
