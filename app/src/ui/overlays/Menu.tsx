@@ -42,7 +42,7 @@ export function Menu({ items, anchor, ...overlayProps }: MenuProps): ReactNode {
             key={index}
             role="menuitem"
             label={label}
-            accessibilityState={{ selected: isSelected }}
+            accessibilityHint={isSelected ? 'Selected' : undefined}
             style={[styles.item, isSelected && styles.selectedItem]}
             onPress={() => {
               overlayProps.onDismiss();
