@@ -8,7 +8,9 @@ test('parseEmail trims a valid address', () => {
 test.each([
   ['o’neil@example.com', "o'neil@example.com"],
   ['ａｄａ＠example.com', 'ada@example.com'],
+  ['ada@example。com', 'ada@example.com'],
   ['\u200Fada@example.com', 'ada@example.com'],
+  ['ada@example.com\u200B', 'ada@example.com'],
 ])('parseEmail undoes the keyboard substitution in %j', (text, expected) => {
   expect(parseEmail(text)).toBe(expected);
 });

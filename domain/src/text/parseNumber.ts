@@ -45,7 +45,7 @@ function normalizeNumberText(text: string): string {
     .trim()
     .replace(/[\s٬]/g, ' ')
     .replaceAll('’', "'")
-    .replaceAll('٫', '.')
+    .replace(/[٫。]/g, '.')
     .replaceAll('،', ',');
 }
 

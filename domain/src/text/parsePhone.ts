@@ -1,6 +1,7 @@
 import { normalizeDigits } from './normalizeDigits';
 
-const SEPARATORS = /[\s().-]+/g;
+/** The hyphen key of a Japanese keyboard types `ー`. */
+const SEPARATORS = /[\s().ー-]+/g;
 const PHONE_DIGITS = /^\+?\d{7,15}$/;
 
 /** Returns 7 to 15 digits with an optional leading `+`. Each run of separators becomes a space. */
