@@ -1,12 +1,12 @@
 import { clamp, compact, isUndefined, omitBy } from 'es-toolkit';
-import { LIMITS, MAX_TEXT_ANSWER_LENGTHS } from '../questions';
+import { DEFAULT_RATING_MAX, LIMITS, MAX_TEXT_ANSWER_LENGTHS } from '../questions';
 import { countCodePoints, isValidPattern, truncateCodePoints } from '../text';
 import { fitOptionalText, fitText } from './fitText';
 import type { GeneratedQuestion } from './generatedForm';
 
-const DEFAULT_RATING_MAX = 5;
-const REGEX_LITERAL = /^\/(.+)\/[gmsu]*$/;
-const REGEX_METACHARACTER = /[\\[(|.*+?{^]/;
+const REGEX_LITERAL = /^\/(.+)\/([gimsu]*)$/;
+/** Omits the period and parentheses, which also occur in examples and input masks. */
+const REGEX_METACHARACTER = /[\\[|*+?{^]/;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 
 type QuestionFields = Partial<GeneratedQuestion>;
@@ -79,12 +79,13 @@ function repairLengthLimits(question: GeneratedQuestion, typeLimit: number): Que
   };
 }
 
-/** A pattern such as `email` compiles, but it is a format name and would reject every answer. */
+/** A format name or a mask, such as `email` or `(XXX) XXX`, compiles but rejects every answer. */
 function repairPattern(rawPattern: string): string | undefined {
-  const pattern = rawPattern.trim().replace(REGEX_LITERAL, '$1');
+  const [, source = rawPattern.trim(), flags = ''] = REGEX_LITERAL.exec(rawPattern.trim()) ?? [];
+  const pattern = flags.includes('i') ? `(?i)${source}` : source;
   const isUsable =
     pattern.length <= LIMITS.patternLength &&
-    REGEX_METACHARACTER.test(pattern) &&
+    REGEX_METACHARACTER.test(source) &&
     !CONTROL_CHARACTER.test(pattern) &&
     isValidPattern(pattern);
   return isUsable ? pattern : undefined;

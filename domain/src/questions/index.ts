@@ -9,6 +9,6 @@ export { OTHER_OPTION_ID, type ChoiceOption, type ChoiceQuestion } from './types
 export type { ConsentQuestion } from './types/consent';
 export type { DateQuestion } from './types/date';
 export type { NumberQuestion } from './types/number';
-export { listScaleValues, type ScaleQuestion } from './types/scale';
+export { DEFAULT_RATING_MAX, listScaleValues, type ScaleQuestion } from './types/scale';
 export type { StatementQuestion } from './types/statement';
 export { MAX_TEXT_ANSWER_LENGTHS, type TextQuestion } from './types/text';

@@ -8,6 +8,11 @@ const TOKEN = /"(?:[^"\\]|\\.){0,2000}"(?=[,}\]])|"(?:[^"\\\n]|\\.)*"?|[[\]{}]|`
 const CODE_FENCE = '```';
 /** `jsonrepair` takes quadratic time to close deeply nested brackets. */
 const MAX_BRACKET_DEPTH = 20;
+/**
+ * `jsonrepair` copies its output at each syntax error, so its input is bounded to keep the total
+ * time linear. The bound is about twice the length that any engine's token limit allows.
+ */
+const MAX_REPAIR_LENGTH = 20_000;
 const ESCAPE_SEQUENCE = /\\(["'\\/bfnrtu])?/g;
 
 interface Span {
@@ -27,12 +32,21 @@ export function extractJsonValues(text: string): unknown[] {
     if (json === '') {
       continue;
     }
-    const [error, value] = attempt((): unknown => JSON.parse(jsonrepair(escapeBackslashes(json))));
+    const [error, value] = attempt(() => parseJson(escapeBackslashes(json)));
     if (error === null) {
       values.push(value);
     }
   }
   return values;
+}
+
+/** Invalid JSON that is longer than `MAX_REPAIR_LENGTH` is read as truncated at that length. */
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return JSON.parse(jsonrepair(readSpan(json.slice(0, MAX_REPAIR_LENGTH), 0).json));
+  }
 }
 
 /** A truncated value ends after its last complete object, so no partial question is kept. */

@@ -45,6 +45,12 @@ describe('finding the questions', () => {
     expect(parseModelOutput(text, 40)).toBeUndefined();
   });
 
+  test('reads invalid JSON as truncated at 20,000 characters', () => {
+    const text = `[${QUESTION_JSON}${' '.repeat(20_000)}{"label":"Phone"}]`;
+
+    expect(parseModelOutput(text, 40).questions).toEqual([EMAIL]);
+  });
+
   test('reads the title', () => {
     expect(parseModelOutput(FORM_JSON, 40).title).toBe('Leads');
   });
@@ -77,6 +83,8 @@ describe('repairing a question', () => {
     ['contradictory lengths', { type: 'short_text', minLength: 10, maxLength: 5 }],
     ['an invalid pattern', { type: 'short_text', pattern: '[a-z' }],
     ['a format name as the pattern', { type: 'short_text', pattern: 'email' }],
+    ['an input mask as the pattern', { type: 'short_text', pattern: '(XXX) XXX-XXXX' }],
+    ['an example as the pattern', { type: 'short_text', pattern: 'e.g. AB123' }],
     ['the fields of other types', { type: 'short_text', options: ['A'], ratingMax: 5, min: 1 }],
   ])('turns %s into a plain short text', (_description, fields) => {
     expect(parseQuestion(fields)).toEqual({
@@ -92,6 +100,10 @@ describe('repairing a question', () => {
       label: 'Question',
       required: false,
     });
+  });
+
+  test('converts a case-insensitive regular expression literal', () => {
+    expect(parseQuestion({ pattern: '/^[a-z]+$/i' }).pattern).toBe('(?i)^[a-z]+$');
   });
 
   test('removes duplicate options', () => {

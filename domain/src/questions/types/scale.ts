@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { questionBaseSchema, type Category, type QuestionRules } from '../questionRules';
 import { listLengthProblems } from '../textProblems';
 
-const DEFAULT_RATING_MAX = 5;
+export const DEFAULT_RATING_MAX = 5;
 const NPS_MAX = 10;
 
 const scaleSchema = questionBaseSchema.extend({
