@@ -9,6 +9,7 @@ const BLANKS_ONLY = /^[xX$£€[]? ?___[\s_/\]]*$|^[☐[\]\s]+$/;
 const REQUIRED_ONLY =
   /^(?:\* ?)?\(?(?:required(?: to answer)?|this (?:field|question) is required)\)?\.?$|^\*:?(?: ___)?$/i;
 const NOTE = /^\(.*\)$|^(?:e\.g\.|example:|for example|hint:|note:)/i;
+const UNPUNCTUATED_BOX_ROW = /^[^?:：\t☐○]+\t?[☐○].+[☐○]$/;
 const MAX_ATTACHED_LINE_COUNT = 400;
 
 /** Merges each blank, placeholder, row of options or help text into the question above it. */
@@ -85,6 +86,9 @@ function isScaleRow(question: TextLine, line: TextLine): boolean {
 }
 
 function readOptionRow(question: TextLine, line: TextLine, isInstruction: boolean): string[] {
+  if (isUnlabelledBoxRow(line) && hasQuestionCue(question) && !isAnswered(question)) {
+    return [`${line.text} ${line.options[0]}`, ...line.options.slice(1)];
+  }
   if (line.options.length > 0) {
     return line.text === '' || isInstruction ? line.options : [];
   }
@@ -95,6 +99,12 @@ function readOptionRow(question: TextLine, line: TextLine, isInstruction: boolea
   const isAfterQuestion = hasCueOrColon(question) || question.marker?.kind === 'number';
   const isPlausible = line.indent > question.indent || (isAfterQuestion && !isFieldName(line.text));
   return isPlausible || getShare(options, isCommonOption) > 0.5 ? options : [];
+}
+
+/** The first word of `Green tea ☐ Coffee ☐` is no label, but that of `Asthma Yes ☐ No ☐` is one. */
+function isUnlabelledBoxRow({ text, fullText = '', options: [option = ''] }: TextLine): boolean {
+  const hasLabel = isCommonOption(option) && !isCommonOption(`${text} ${option}`);
+  return text !== '' && UNPUNCTUATED_BOX_ROW.test(fullText) && !hasLabel;
 }
 
 function isHelp(question: TextLine, line: TextLine, next: TextLine | undefined): boolean {

@@ -1,10 +1,8 @@
 import { isFieldName } from './englishVocabulary';
 import { hasCueOrColon } from './lineCues';
-import { hasBoxMarker, type TextLine } from './textLine';
+import { hasBoxMarker, hasSameIndent, INDENT_TOLERANCE, type TextLine } from './textLine';
 
 const MAX_DEPTH = 8;
-/** Right-aligned numbers and sloppy typing shift the items of one list by a space. */
-const INDENT_TOLERANCE = 1;
 const MAX_LOOKAHEAD_LINE_COUNT = 50;
 
 export interface OutlineNode {
@@ -60,9 +58,7 @@ function findSibling(
   const sameStyleLines = openLines.filter(
     (open) => open.headingStyle === undefined && open.marker?.style === line.marker?.style,
   );
-  const alignedLines = sameStyleLines.filter(
-    (open) => Math.abs(open.indent - line.indent) <= INDENT_TOLERANCE,
-  );
+  const alignedLines = sameStyleLines.filter((open) => hasSameIndent(open, line));
   if (line.marker?.ordinal === undefined) {
     return alignedLines.at(-1);
   }

@@ -25,7 +25,7 @@ export function buildQuestion(line: TextLine): GeneratedQuestion {
   const label = cleanLabel(text.replace(BRACKETED_NOTE, removeTypeNote)) || line.text;
   const base = { label, required: hasRequiredMark(line), help: line.help };
 
-  const options = compact(line.options.map(cleanOption));
+  const options = cleanOptions(line.options);
   if (options.length > 0) {
     return { ...base, ...inferChoiceType({ ...line, options, typeHint }), options };
   }
@@ -46,8 +46,13 @@ function cleanLabel(text: string): string {
   return label.replace(BLANK_BEFORE_SUFFIX, ' ($1)');
 }
 
-function cleanOption(option: string): string {
-  return trimEnd(option.replace(/^[☐○]/, ''), [...' \t:：_,;']).trim();
+/** A list that is punctuated as one sentence also loses its final period. */
+function cleanOptions(options: string[]): string[] {
+  const isOneSentence = /[,;]$/.test(options[0] ?? '');
+  const endCharacters = [...' \t:：_,;', ...(isOneSentence ? '.' : '')];
+  return compact(
+    options.map((option) => trimEnd(option.replace(/^(?:[☐○]|___ )/, ''), endCharacters).trim()),
+  );
 }
 
 function inferChoiceType(line: TextLine): Omit<Scale, 'label'> {

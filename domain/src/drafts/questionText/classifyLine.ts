@@ -14,7 +14,7 @@ import { readDescribedScale } from './readScale';
 import { isPlainLine, type TextLine } from './textLine';
 
 const INSTRUCTION =
-  /^(?:thanks?\b|welcome\b|(?:for )?office use|instructions?:|please (?:fill|complete|return|answer|print|take a (?:moment|minute|few)|hand|read|note|help)\b)/i;
+  /^(?:thanks?\b|welcome\b|here(?:['’]s| is| are) |(?:for )?office use|instructions?:|please (?:fill|complete|return|answer|print|take a (?:moment|minute|few)|hand|read|note|help)\b)/i;
 const NOTICE_START = /^(?:we|your|this|all)\b/i;
 const SINGLE_WORD = /^\p{Lu}?\p{Ll}+$/u;
 const MIN_STATEMENT_LENGTH = 160;

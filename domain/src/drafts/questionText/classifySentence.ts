@@ -6,9 +6,9 @@ import { hasWords } from './lineCues';
 import { splitOutsideBrackets } from './splitList';
 import { isPlainLine, type TextLine } from './textLine';
 
-const SENTENCE_BOUNDARY = /(?<=[^.\s]{3}\.|[?!])\s|(?<=[^。])。/;
+const SENTENCE_BOUNDARY = /(?<=[^.\s]{3}\.| (?:us|it|me|in|to)\.|[?!])\s|(?<=[^。])。/;
 const LIST_INTRODUCTION =
-  /[:：]\s?|(?:^|\s)(?:(?:that|which|to|and) )?(?:with|including|includes?|containing|covering|ask(?:s|ing)?(?: (?:\w+ )?(?:for|about))?|collect(?:s|ing)?|captur(?:es|ing))(?: (?:the following|these))?(?: (?:fields|questions)(?: for| about| on)?)?:?\s/i;
+  /[:：]\s?|\s[-–—]\s|(?:^|\s)(?:(?:that|which|to|and) )?(?:with|mit|avec|con|including|includes?|containing|covering|ask(?:s|ing)?(?: (?:\w+ )?(?:for|about))?|collect(?:s|ing)?|captur(?:es|ing))(?: (?:the following|these))?(?: (?:fields|questions)(?: for| about| on)?)?:?\s/i;
 /** `and` does not separate the words of a fixed pair. */
 const ITEM_SEPARATOR =
   /[,;，、；،]\s?(?:and |& )?|(?<!\b(?:terms|first|health|date(?= and time)))\s(?:and|&|plus|und|et|y|и)\s/i;
@@ -57,7 +57,7 @@ function isDescription(line: TextLine): boolean {
   const isChoiceQuestion =
     options.length > 0 &&
     !/[,，、]| with /.test(text) &&
-    (!/[:：]$/.test(text) || !/[,;，、،]/.test(line.text));
+    (!/[-–—:：]$/.test(text) || !/[,;，、،]/.test(line.text));
   return (
     isPlainLine(line) && !/___|[☐○]/.test(line.text) && !AGREEMENT.test(text) && !isChoiceQuestion
   );

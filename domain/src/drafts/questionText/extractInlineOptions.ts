@@ -3,7 +3,7 @@ import { CHOICE_INSTRUCTION, isCommonOption } from './englishVocabulary';
 import { inferQuestionType } from './inferQuestionType';
 import { hasRequiredMark, REQUIRED_MARK } from './lineCues';
 import { splitAtOrdinals, splitOptionList, splitTrailingBrackets } from './splitList';
-import { CHECKBOX, type TextLine } from './textLine';
+import { BLANK, CHECKBOX, type TextLine } from './textLine';
 
 const BOX = /[☐○]/;
 const LABEL_END = /[?？؟：。]|:(?!\S)|(?<=[^.\s]{3})\.(?=\s)|\t/g;
@@ -16,6 +16,8 @@ const INSTRUCTION_BEFORE_LIST =
 const COMPOSITE_FIELD = /\b(?:name|address)\W{0,3}$/i;
 const STRONG_SEPARATOR = /\s\/\s|[|\t／]/;
 const LOWER_CASE_START = /^\p{Ll}/u;
+/** Excludes units, as in `Height: ___ ft ___ in`. */
+const TICK_OPTION = /^[\p{Lu}\d][^:?]{0,60}$/u;
 const MAX_CASUAL_OPTION_WORD_COUNT = 3;
 const MAX_LABEL_END_COUNT = 4;
 
@@ -31,6 +33,7 @@ export function extractInlineOptions(line: TextLine): TextLine {
     .trim();
   const [label = '', ...options] =
     splitAtBoxes(text) ??
+    splitAtTickBlanks(text) ??
     splitAtYesNo(text) ??
     splitAtListMarkers(text) ??
     splitBracketedList(text) ??
@@ -63,6 +66,15 @@ function splitAtBoxes(text: string): LabelAndOptions | undefined {
   return [start.slice(0, labelEndIndex), ...compact([start.slice(labelEndIndex), ...options])].map(
     (part) => part.trim(),
   );
+}
+
+/** Reads `Payment: ___ Cash ___ Card`. */
+function splitAtTickBlanks(text: string): LabelAndOptions | undefined {
+  const [label = '', ...options] = text.split(BLANK).map((part) => part.trim());
+  const isList = options.length > 1 && options.every((option) => TICK_OPTION.test(option));
+  return isList && /[:?)]$/.test(label) && !COMPOSITE_FIELD.test(label)
+    ? [label, ...options]
+    : undefined;
 }
 
 function splitAtYesNo(text: string): LabelAndOptions | undefined {
@@ -121,6 +133,10 @@ function listLabelEndIndexes(text: string): number[] {
 
 /** Returns no options if `list` is an example, a format, the parts of one answer, or a sentence. */
 export function readOptionList(label: string, list: string): string[] {
+  const dashedOptions = list.split(DASH);
+  if (!/[\d,/|]/.test(list) && isListed(dashedOptions)) {
+    return dashedOptions;
+  }
   const options = splitFinalAlternative(splitOptionList(list), list);
   if (options.length < 2 || options.some((option) => /^___|[?？]$/.test(option))) {
     return [];
@@ -132,7 +148,7 @@ export function readOptionList(label: string, list: string): string[] {
   if (hasStrongSeparator || CHOICE_INSTRUCTION.test(label) || isListed(options)) {
     return options;
   }
-  const isOpenField = COMPOSITE_FIELD.test(label) || !isChoiceLabel(label);
+  const isOpenField = label.endsWith(BLANK) || COMPOSITE_FIELD.test(label) || !isChoiceLabel(label);
   const isSentence = options.some(
     (option) =>
       LOWER_CASE_START.test(option) && option.split(' ').length > MAX_CASUAL_OPTION_WORD_COUNT,

@@ -3,19 +3,22 @@ import type { QuestionType } from '../../questions';
 const MAX_HINT_LENGTH = 60;
 
 const HINT_PATTERNS: [QuestionType, RegExp][] = [
-  ['long_text', /^(long[- ]answer( text)?|paragraph|long text|free text|open text)$/i],
+  [
+    'long_text',
+    /^(long[- ]answer( text)?|paragraph|(long|free|open|multi line) text|open[- ]ended)$/i,
+  ],
   [
     'short_text',
-    /^(((enter|type) )?your answer( here)?|short[- ]answer( text)?|(short|single line) text|answer|click (or tap )?here to enter text)$/i,
+    /^(((enter|type) )?your answer( here)?|short[- ]answer( text)?|(short|single line) text|answer)$/i,
   ],
-  ['date', /^([dm]{2}[/.-][dm]{2}[/.-]y{2,4}|yyyy-mm-dd|click or tap to enter a date)$/i],
+  ['date', /^([dm]{2}[/.-][dm]{2}[/.-]y{2,4}|yyyy-mm-dd)$/i],
   [
     'multi_choice',
-    /^((please )?(select|choose|check|tick|mark|circle|pick) (all( that apply)?|any|one or more|up to \w+)|checkboxes)$/i,
+    /^((please )?(select|choose|check|tick|mark|circle|pick) (all( that apply)?|any|one or more|up to \w+)|checkboxes|multiple choice)$/i,
   ],
   [
     'single_choice',
-    /^((please )?((select|choose|check|tick|mark|circle|pick) (only )?(one|an)( (oval|option|answer|box|item|only))?|select|choose)|single choice|dropdown|options|choices)$/i,
+    /^((please )?((select|choose|check|tick|mark|circle|pick) (only )?(one|an)( (oval|option|answer|box|item))?( only)?|select|choose)|single choice|dropdown|options|choices)$/i,
   ],
 ];
 
@@ -24,7 +27,7 @@ export function findTypeHint(text: string): QuestionType | undefined {
   if (text.length > MAX_HINT_LENGTH) {
     return undefined;
   }
-  const hint = text.replace(/^A:/, 'Answer:').replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
+  const hint = text.replace(/^[AR]:/, 'Answer:').replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
   return HINT_PATTERNS.find(([, pattern]) => pattern.test(hint))?.[0];
 }
 
@@ -38,6 +41,9 @@ const NOTED_TYPES = new Map<string, QuestionType>([
   ['rating', 'rating'],
   ['signature', 'signature'],
   ['photo', 'photo'],
+  ['单选题', 'single_choice'],
+  ['多选题', 'multi_choice'],
+  ['填空题', 'short_text'],
 ]);
 
 /** `note` is the text between a pair of brackets in a label. */

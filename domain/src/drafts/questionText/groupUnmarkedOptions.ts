@@ -1,7 +1,7 @@
 import { hasAnswerSpace, hasCueOrColon, hasQuestionCue } from './lineCues';
 import { AGREEMENT, isCommonOption, isFieldName, SECTION_NAME } from './englishVocabulary';
 import { selectOptionLines } from './selectOptionLines';
-import { hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
+import { hasBoxMarker, INDENT_TOLERANCE, isPlainLine, mergeLines, type TextLine } from './textLine';
 
 const MAX_UNMARKED_OPTION_COUNT = 60;
 
@@ -38,7 +38,7 @@ function isMarkedOption(line: TextLine, previous: TextLine | undefined): boolean
     return false;
   }
   const hasOwnMarker = line.marker !== undefined && line.marker.style !== previous.marker?.style;
-  const isSetApart = hasOwnMarker || line.indent > previous.indent;
+  const isSetApart = hasOwnMarker || line.indent > previous.indent + INDENT_TOLERANCE;
   const isFirstItem = hasOwnMarker && (line.marker?.ordinal ?? 1) === 1;
   return isSetApart && (isCommonOption(line.text) || (isFirstItem && hasQuestionCue(previous)));
 }

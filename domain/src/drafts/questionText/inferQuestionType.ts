@@ -9,6 +9,8 @@ const TYPE_PATTERNS: [QuestionType, RegExp][] = [
     /\b(describe|explain|tell us|elaborate|anything else|any (\w+ )?(comments|suggestions|feedback))\b/i,
   ],
   ['short_text', /^(can|could|may) (i|we|you) (have|give|get|take|provide)\b.{0,20}\bname\b/i],
+  // In German, `Was` means `what`.
+  ['short_text', /^was .*\b(sie|ihnen|ihre?|du|dir|wir|uns|ist|sind|hat|war)\b/i],
   [
     'yes_no',
     /^(if \w+, )?(do|does|did|is|are|was|were|has|have|had|will|would|can|could|may|should|shall) |^ok(ay)? to |\by(es)? ?(\/|or) ?no?\b/i,

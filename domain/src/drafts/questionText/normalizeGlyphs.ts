@@ -7,10 +7,21 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\(_{2,9}\)[ _-]*_/g, BLANK],
   [/\([ _]{1,3}\)|(?<!\S)\(\)|（ {0,3}）|[◯⚪❍◉\uF06D\uF0A1]\uFE0F?|🔘/gu, RADIO],
   [/[\uF000-\uF0FF]/g, '•'],
+  [/^(\d)\uFE0F?\u20E3/g, '$1.'],
+  [/\|(?:_{1,4}\|)+|（ {4,}）|click (?:or tap )?here to enter text\.?/gi, BLANK],
+  [/click (?:or tap|here) to enter a date\.?/gi, DATE_BLANK],
   [/[_＿](?: ?[_＿])+|\.(?: ?\.){3,}|…[….]+/g, BLANK],
   [/___ ?[/.] ?___ ?[/.] ?(?:20)?___/g, DATE_BLANK],
   [/___(?: ?[-:] ?___)+/g, BLANK],
   [/[ \t]{2,}/g, GAP],
+  // Dots between a question and its boxes are a leader, not a blank.
+  [/(?<=\?)\s?___(?=[^_:?]{1,200}[☐○]$)/g, ''],
+  // A survey prints each option's code after it: `Good  (2)` or `Good ...... 2`.
+  [/^([^()]+)\t\(\d{1,2}\)$/g, '$1'],
+  [/^([\p{L}\d][^_:?\t]{0,80})\t?___\s?\d{1,2}$/gu, `${RADIO} $1`],
+  // A box after a lone option, and a required mark before a number, move to the usual side.
+  [/^((?:\p{L}{2}|\d+[^\d.)\t])[^☐○?:*_]{0,80})\s([☐○])$/gu, '$2 $1'],
+  [/^\* (\d{1,3}\.) /g, '$1 *'],
   // A typed letter O is a radio button after a label or a gap.
   [/(?<=^|[?:] )[Oo](?= [^\t]{1,60}\t[Oo] )|(?<=\t)[Oo](?= \S)/g, RADIO],
 ];
@@ -25,7 +36,7 @@ const MARKDOWN_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 
 /** Removes inline Markdown and gives blanks, boxes and wide spaces one spelling each. */
 export function normalizeGlyphs(text: string): string {
-  let normalizedText = text.startsWith('|') ? convertTableRow(text) : text;
+  let normalizedText = /^\|(?!_)/.test(text) ? convertTableRow(text) : text;
   for (const [pattern, replacement] of [...MARKDOWN_REPLACEMENTS, ...REPLACEMENTS]) {
     normalizedText = normalizedText.replace(pattern, replacement);
   }

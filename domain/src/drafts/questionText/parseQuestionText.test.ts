@@ -1,95 +1,29 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { listContents, parseLines } from '../../../test/questionText';
 import { parseQuestionText } from './parseQuestionText';
 
-function parseLines(...lines) {
-  return parseQuestionText(lines.join('\n'));
-}
-
-/** Returns `[label, ...options]` for each question. */
-function listContents({ questions }) {
-  return questions.map(({ label, options = [] }) => [label, ...options]);
-}
-
-describe('options', () => {
-  test.each([
-    ['letters after tabs', 'Which drink?\n\ta.\tGreen tea\n\tb.\tCoffee'],
-    ['Symbol-font bullets', 'Which drink?\n\uF0B7\tGreen tea\n\uF0B7\tCoffee'],
-    ['second-level bullets', 'Which drink?\no\tGreen tea\no\tCoffee'],
-    ['numbers without an indent', 'Which drink?\n1. Green tea\n2. Coffee'],
-    ['an indent alone', 'Which drink?\n    Green tea\n    Coffee'],
-    ['no markers', 'Which drink?\nGreen tea\nCoffee'],
-    ['one box a line', 'Which drink?\n[ ] Green tea\n[ ] Coffee'],
-    ['a row of boxes', 'Which drink?\n( ) Green tea ( ) Coffee'],
-    ['boxes after the label', 'Which drink? ☐ Green tea ☐ Coffee'],
-    ['boxes after each option', 'Which drink? Green tea ☐ Coffee ☐'],
-    ['letters on one line', 'Which drink? (a) Green tea (b) Coffee'],
-    ['typed radio buttons', 'Which drink? O Green tea   O Coffee'],
-    ['parentheses', 'Which drink? (Green tea, Coffee)'],
-    ['slashes', 'Which drink? Green tea / Coffee'],
-    ['a row of slashes', 'Which drink?\nGreen tea / Coffee'],
-    ['an options line', 'Which drink?\nOptions: Green tea, Coffee'],
-    ['a Markdown task list', '**Which drink?**\n   - [ ] Green tea\n   - [ ] Coffee'],
-  ])('reads options written with %s', (_style, questionText) => {
-    const form = parseLines('1. Name', `2. ${questionText}`, '3. Comments');
-
-    expect(listContents(form)).toEqual([
-      ['Name'],
-      ['Which drink?', 'Green tea', 'Coffee'],
-      ['Comments'],
-    ]);
-  });
-
-  test.each([
-    'Race / ethnicity',
-    'Address (street, city, zip)',
-    'Links (e.g. blog, portfolio)',
-    'Signature (parent/guardian)',
-  ])('finds no options in "%s"', (label) => {
-    expect(listContents(parseLines('1. Name', `2. ${label}`))).toEqual([['Name'], [label]]);
-  });
-
-  test('tells option 3 from question 3 without an indent', () => {
-    const form = parseLines('1. Name', '2. Colour', '1. Red', '2. Green', '3. Blue', '3. Town');
-
-    expect(listContents(form)).toEqual([['Name'], ['Colour', 'Red', 'Green', 'Blue'], ['Town']]);
-  });
-
-  test('keeps a list in parentheses inside its option', () => {
-    const form = parseLines('How do you travel?', '- Transit (bus, train)', '- Car');
-
-    expect(form.questions[0].options).toEqual(['Transit (bus, train)', 'Car']);
-  });
-
-  test('keeps a list in the label of a question that has options below it', () => {
-    const form = parseLines('Do you commute (car, bus)?', '- Daily', '- Never');
-
-    expect(listContents(form)).toEqual([['Do you commute (car, bus)?', 'Daily', 'Never']]);
-  });
-
-  test('reads field names as options of a question on how to make contact', () => {
-    const form = parseLines('Contact me by', '- Email', '- Phone');
-
-    expect(listContents(form)).toEqual([['Contact me by', 'Email', 'Phone']]);
-  });
-
-  test('gives each row of a grid the column headings', () => {
-    const form = parseLines('\tPoor\tGood', 'Food\t☐\t☐', 'Service\t☐\t☐');
-
-    expect(listContents(form)).toEqual([
-      ['Food', 'Poor', 'Good'],
-      ['Service', 'Poor', 'Good'],
-    ]);
-  });
-
-  test('reads a follow-up below the options as a question', () => {
-    const form = parseLines('1. Do you drive?', '  a) Yes', '  b) No', '  Which car? ____');
-
-    expect(listContents(form)).toEqual([['Do you drive?', 'Yes', 'No'], ['Which car?']]);
-  });
-});
-
 describe('layout', () => {
+  test.each(['A#. ', 'Frage #: ', 'Vraag #\n', '問# ', '#/ ', '#-) ', '#\uFE0F\u20E3 ', '* #. '])(
+    'removes question numbers of the form %j',
+    (prefix) => {
+      const form = parseLines(`${prefix.replace('#', 1)}Name`, `${prefix.replace('#', 2)}Town`);
+
+      expect(listContents(form)).toEqual([['Name'], ['Town']]);
+    },
+  );
+
+  test.each(['|__|__|', '（      ）', 'Click or tap here to enter text.'])(
+    'removes the blank %j',
+    (blank) => {
+      expect(listContents(parseLines(`Staff ID\t${blank}`))).toEqual([['Staff ID']]);
+    },
+  );
+
+  test('does not read the German "Was" as the start of a yes/no question', () => {
+    expect(parseLines('Was fehlt Ihnen?').questions[0].type).toBe('short_text');
+  });
+
   test('splits a line that has several blanks', () => {
     const form = parseLines('Name: ______ Born: __/__/____   Sex: ☐ M ☐ F   Weight: ___ kg');
 
@@ -237,6 +171,15 @@ describe('lines that are not questions', () => {
     expect(form.unparsedLines).toEqual(['Please complete both sides.', 'Page 1 of 2']);
   });
 
+  test.each(['Here is a short survey:', 'Please circle one answer for each statement.'])(
+    'reports %j',
+    (text) => {
+      const form = parseLines('Survey', text, '1. Name', '2. Email');
+
+      expect(form.unparsedLines).toEqual([text]);
+    },
+  );
+
   test('uses a sentence below a question as its help text', () => {
     const { questions } = parseLines('1. Name', 'As it appears on your passport.', '2. Email');
 
@@ -276,6 +219,9 @@ describe('a sentence that lists fields', () => {
 
   test.each([
     ['name, email', [['Name'], ['Email']]],
+    ['contact form - name, email', [['Name'], ['Email']]],
+    ['Besucherliste mit Name und Firma', [['Name'], ['Firma']]],
+    ['Ask for name and who sent it. Add age.', [['Name'], ['Who sent it'], ['Age']]],
     ['RSVP: name, meal (fish, beef or tofu)', [['Name'], ['Meal', 'fish', 'beef', 'tofu']]],
     [
       'Create a form that asks for first and last name and budget.',

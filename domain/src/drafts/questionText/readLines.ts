@@ -1,4 +1,5 @@
 import { trim } from 'es-toolkit';
+import { findTypeHint } from './findTypeHint';
 import { normalizeGlyphs } from './normalizeGlyphs';
 import { readListMarker, type LastOrdinals } from './readListMarker';
 import type { TextLine } from './textLine';
@@ -59,7 +60,7 @@ function readHeading(text: string): Pick<TextLine, 'text' | 'headingStyle'> {
   if (hashes !== undefined) {
     return { text: text.slice(hashes.length + 1).replace(/\s#{1,6}$/, ''), headingStyle: hashes };
   }
-  if (DECORATED_HEADING.test(text) && /\p{L}/u.test(text)) {
+  if (DECORATED_HEADING.test(text) && /\p{L}/u.test(text) && findTypeHint(text) === undefined) {
     return { text: trim(text, DECORATION_CHARACTERS), headingStyle: text.charAt(0) };
   }
   return { text };

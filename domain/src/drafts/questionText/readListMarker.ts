@@ -5,11 +5,17 @@ const BOX = /^(?:[-*+•]\s)?([☐○])\s?/;
 /** A blank before a short label is a space for a tick. */
 const TICK_BLANK = /^___\s?(?=[\p{L}\p{N}])/u;
 const BULLET =
-  /^(?:[•◦▪▫■●‣⁃∙·・➢➤►▶▸❖◆◇✓✔→]\s?|[-–—*+]\s|[-–](?=\p{L})|[o§Øüqv]\t|Q:\s|o (?!\p{Ll}))/u;
+  /^(?:[•◦▪▫■●‣⁃∙·・➢➤►▶▸❖◆◇✓✔→]\s?|[-–—*+]\s|[-=]>\s|[-–](?=\p{L})|[o§Øüqv]\t|Q:\s|o (?!\p{Ll}))/u;
+/** `Q1` or `Question 1:`, in the languages that forms are most often written in. */
+const QUESTION_NUMBER =
+  /^(?:Q|question|pregunta|pergunta|questão|frage|domanda|vraag|pytanie|soru|câu|вопрос|(?:ال)?سؤال|प्रश्न|[質設]?問|问题|문항?)\.? ?(?:\p{Nd}{1,2}[.-])?(\p{Nd}{1,3})[a-z]?(?: ?[-–—.:：)、．]\s?|\s|$)/iu;
+/** `B2.` numbers a question within its section. Without punctuation, `A4 paper` is text. */
+const SECTION_QUESTION_NUMBER = /^[A-Z]\.?(\d{1,2})[a-z]?[.)]\s/;
 const NUMBER =
-  /^(Q(?:uestion)?\.? ?|[#([（])?((?:\p{Nd}{1,2}\.){0,2})(\p{Nd}{1,3})[a-z]?(\.?[)\]）、．]\s?|[.:](?:-?\s|$|(?=\p{L}))| ?[-–—] (?!\p{Nd})|\t(?!\p{Nd})| (?=[\p{Lu}\p{Lo}¿]))/u;
+  /^([#([（])?((?:\p{Nd}{1,2}\.){0,2})(\p{Nd}{1,3})[a-z]?([.°-]?[)\]）、．]\s?|\/ (?!\p{Nd})|[.:](?:-?\s|$|(?=\p{L}))| ?[-–—] (?!\p{Nd})|\t(?!\p{Nd})| (?=[\p{Lu}\p{Lo}¿]))/u;
 const CIRCLED_NUMBER = /^[①-⑳]\s?/;
-const LETTER = /^([([（]?)(\p{L}|[ivx]{2,5}|[IVX]{2,5})(\.?[)\]）、．]\s?|\.(?:\s|$))/u;
+const LETTER =
+  /^([([（]?)(\p{L}|[ivx]{2,5}|[IVX]{2,5})([.-]?[)\]）、．]\s?|\.(?:\s|$|(?<=[a-zA-Z]\.)(?=[\p{Lo}\d]))|-\s)/u;
 const ROMAN_NUMERAL = /^[ivx]+$/i;
 
 /** The ordinal of the latest marker of each style. */
@@ -23,6 +29,7 @@ interface MarkerMatch {
 export function readListMarker(text: string, lastOrdinals: LastOrdinals): MarkerMatch | undefined {
   return (
     readSymbolMarker(text) ??
+    readQuestionNumber(text) ??
     readNumberMarker(text, lastOrdinals) ??
     readLetterMarker(text, lastOrdinals)
   );
@@ -44,6 +51,16 @@ function readSymbolMarker(text: string): MarkerMatch | undefined {
     return { marker: { kind: 'number', style: '①', ordinal }, length: circledNumber.length };
   }
   return undefined;
+}
+
+function readQuestionNumber(text: string): MarkerMatch | undefined {
+  const [prefix, digits = ''] =
+    QUESTION_NUMBER.exec(text) ?? SECTION_QUESTION_NUMBER.exec(text) ?? [];
+  if (prefix === undefined) {
+    return undefined;
+  }
+  const ordinal = Number(normalizeDigits(digits));
+  return { marker: { kind: 'number', style: 'Q1', ordinal }, length: prefix.length };
 }
 
 function readNumberMarker(text: string, lastOrdinals: LastOrdinals): MarkerMatch | undefined {

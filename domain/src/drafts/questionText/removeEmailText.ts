@@ -10,7 +10,7 @@ const COVER_NOTE = /^.{16,}[.:?!]$/;
 const COVER_NOTE_TOPIC =
   /\b(?:forms?|questions|questionnaire|survey|below|attached|tablet|ipad|kiosk|this|these|here)\b/i;
 const SIGN_OFF =
-  /^(?:--|(?:(?:many )?thanks(?: again| so much)?|thank you|(?:best|kind|warm) (?:regards|wishes)|regards|cheers|(?:yours )?sincerely)(?:[,!.](?: \S+)?)?|best,)$/i;
+  /^(?:--|(?:(?:many )?thanks(?: \w+){0,2}|thank you|(?:best|kind|warm) (?:regards|wishes)|regards|cheers|(?:yours )?sincerely)(?:[,!.](?: \S+)?)?|best,)$/i;
 const MAX_SIGNATURE_LINE_COUNT = 10;
 
 /** Removes the headers, greeting, cover note and signature of an email that contains a form. */

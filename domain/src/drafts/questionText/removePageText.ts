@@ -8,9 +8,11 @@ const PAGE_LABEL =
 const BARE_PAGE_NUMBER = /^\d{1,2}(?:\/\d{1,2})?$/;
 const DASHED_PAGE_NUMBER = /^[-–—]?\d{1,3} ?[-–—]$/;
 const WEB_FORM_CONTROL =
-  /^(?:\[? ?(?:submit|send|clear form|clear selection|reset form|back\snext|next)\s?\]?\s?){1,3}$|^(?:never submit passwords|this content is neither created|this form was created|google forms$|report abuse|powered by |sign in to google|skip to (?:question|section|(?:main )?content)|not shared$)|switch accounts?$/i;
+  /^(?:\[? ?(?:submit|send|clear form|clear selection|reset form|back\snext|next)\s?\]?\s?){1,3}$|^(?:never submit passwords|this content is neither created|this form was created|google forms$|report abuse|(?:start|end) of block:|powered by |sign in to google|skip to (?:question|section|(?:main )?content)|not shared$)|switch accounts?$/i;
 const REQUIRED_LEGEND =
   /^\(?\*? ?(?:=|indicates|denotes|means)(?: an?)? (?:required|mandatory)|^\(?\*? ?(?:required|mandatory) (?:fields?|questions?)\b|\bmarked (?:with |by )?(?:an? )?(?:\(?\*|asterisk)/i;
+const FORM_WIDE_INSTRUCTION =
+  /^(?:please )?(?:select|choose|tick|mark|circle) .{1,40} each \w+[.:]?$/i;
 const TABLE_HEADER =
   /^(?:#\t|no\.?\t)?(?:question|field|item)s?\t(?:your )?(?:answer|response|value|option)s?\b/i;
 
@@ -30,7 +32,9 @@ function isFormControl({ text, marker }: TextLine): boolean {
   if (marker !== undefined) {
     return marker.style === '*' && REQUIRED_LEGEND.test(text);
   }
-  return [WEB_FORM_CONTROL, REQUIRED_LEGEND, TABLE_HEADER].some((pattern) => pattern.test(text));
+  return [WEB_FORM_CONTROL, REQUIRED_LEGEND, FORM_WIDE_INSTRUCTION, TABLE_HEADER].some((pattern) =>
+    pattern.test(text),
+  );
 }
 
 function isPageNumber(lines: TextLine[], index: number): boolean {

@@ -13,9 +13,10 @@ import {
   hasQuestionMark,
   hasTrailingColon,
   isAnswered,
+  isSentence,
 } from './lineCues';
 import { findScaleType } from './readScale';
-import { getShare, hasBoxMarker, type TextLine } from './textLine';
+import { getShare, hasBoxMarker, hasSameIndent, type TextLine } from './textLine';
 
 const WRITTEN_ANSWER_TYPES = ['email', 'phone', 'date', 'signature', 'photo'];
 const WRITTEN_ANSWER_LABEL =
@@ -38,7 +39,7 @@ export function selectOptionLines(
   run: TextLine[],
   conventions: Conventions,
 ): TextLine[] {
-  if (run.length < 2 || run[0]?.indent !== question.indent || !canHaveOptions(question)) {
+  if (run[0] === undefined || !hasSameIndent(question, run[1]) || !canHaveOptions(question)) {
     return [];
   }
   if (conventions.marksOptions && !hasCueOrColon(question)) {
@@ -73,7 +74,8 @@ function canHaveOptions(line: TextLine): boolean {
 
 function invitesOptions(question: TextLine, run: TextLine[], conventions: Conventions): boolean {
   const nextLines = run.slice(0, MAX_LOOKAHEAD_LINE_COUNT);
-  if (conventions.marksOptions) {
+  const isNumberedQuestion = question.marker?.kind === 'number' && hasQuestionMark(question);
+  if (conventions.marksOptions && (!isNumberedQuestion || nextLines.some(isSentence))) {
     return false;
   }
   if (question.marker !== undefined) {

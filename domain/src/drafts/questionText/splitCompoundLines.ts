@@ -8,12 +8,21 @@ import { GAP, hasBoxMarker, type ListMarker, type TextLine } from './textLine';
 const NEXT_BOX = /[☐○]|\s___\s?(?=[\p{L}\p{N}])/u;
 /** After a blank, or at a gap between two labels that each have a colon. */
 const FIELD_BOUNDARY =
-  /(?<=___(?: ?\*)?(?: \p{Ll}{1,5})?)[,;]?\s(?=\*?[\p{Lu}\p{Lo}\p{Nd}¿]|[\p{L} -]{1,40}[:?])|(?<=___)(?=[\p{Lu}\p{Lo}][^_]{1,30}___)|(?<=[:：]|[☐○][^\t]{1,40})\t(?=[^\t☐○:：_]{1,40}[:：])/u;
+  /(?<=___(?: ?\*)?(?: \p{Ll}{1,5})?)[,;]?\s(?=\*?[\p{Lu}\p{Lo}\p{Nd}¿]|[\p{L} -]{1,40}[:?])|(?<=___)(?=[\p{Lu}\p{Lo}][^_]{1,30}(?:___|$))|(?<=[:：]|[☐○][^\t]{1,40})\t(?=[^\t☐○:：_]{1,40}[:：])/u;
+/** Inside `Required to answer. Single choice.` and `Pets? ☐ Yes ☐ No If yes, which?` */
+const CLAUSE_BOUNDARY =
+  /(?<=^Required to answer\.) |(?<=\b(?:No|NO|N)\s?[☐○]?)\s(?=If (?:yes|no|so)\b)|(?<=[?:].{0,80}[☐○] ?\p{L}{1,4}) (?=¿?\p{Lu}[^☐○?]{0,40}\?\s?___)/u;
 const MAX_TRAILING_LABEL_LENGTH = 40;
 
 /** Gives each item its own line where one line holds several: `Name: ___ Date: ___`, `☐ A ☐ B`. */
 export function splitCompoundLines(lines: TextLine[]): TextLine[] {
-  return lines.flatMap(splitListItems).flatMap(splitFields);
+  return lines.flatMap(splitClauses).flatMap(splitListItems).flatMap(splitFields);
+}
+
+function splitClauses(line: TextLine): TextLine[] {
+  return line.text
+    .split(CLAUSE_BOUNDARY)
+    .map((text, index) => ({ ...line, text, marker: index === 0 ? line.marker : undefined }));
 }
 
 function splitListItems(line: TextLine): TextLine[] {

@@ -1,11 +1,16 @@
 import { compact, escapeRegExp, maxBy } from 'es-toolkit';
+import { normalizeDigits } from '../../text';
 
 const OPENING_BRACKETS = '([（';
 const CLOSING_BRACKETS = ')]）';
-const FIRST_ORDINAL = /(?<!\S)(\(?)([aA1])([.)](?=\s)|[．、）])/;
+/** A marker follows a space or, since CJK text has no spaces, a CJK character. */
+const MARKER_START = '(?<![^\\s\\u3001-\\u9FFF：？])';
+const FIRST_ORDINAL = new RegExp(
+  `${MARKER_START}([(（]?)([aAаＡ1１①])([.)](?=\\s)|(?<=A)\\.(?![a-zA-Z])|[．、）]|(?<=①))`,
+);
 
 /** In descending order of how certainly each one separates options. */
-const STRONG_SEPARATORS = [/\s?\|\s?/, /\s[/•·]\s|／/, /\t/, /[;；]\s?/];
+const STRONG_SEPARATORS = [/\s?\|\s?/, /\s[/•·・]\s|／/, /\t/, /[;；]\s?/];
 /** These also occur inside options, so the one that yields the most items is the separator. */
 const WEAK_SEPARATORS = [/,\s(?:or )?|[，、،]/, /\//];
 
@@ -49,13 +54,13 @@ export function splitAtOrdinals(text: string): string[] {
   }
   const [, opening = '', firstOrdinal = '', closing = ''] = first;
   const markerPattern = new RegExp(
-    `(?<!\\S)${escapeRegExp(opening)}(\\w{1,3})${escapeRegExp(closing)}(?!\\d)`,
+    `${MARKER_START}${escapeRegExp(opening)}(\\d{1,3}(?!\\.\\d)|[a-zA-Zа-яＡ-Ｚ１-９①-⑳])${escapeRegExp(closing)}`,
     'g',
   );
   const parts: string[] = [];
   let startIndex = 0;
-  for (const { 0: marker, 1: ordinal, index } of text.matchAll(markerPattern)) {
-    if (ordinal === getOrdinalAt(firstOrdinal, parts.length)) {
+  for (const { 0: marker, 1: ordinal = '', index } of text.matchAll(markerPattern)) {
+    if (normalizeDigits(ordinal) === getOrdinalAt(normalizeDigits(firstOrdinal), parts.length)) {
       parts.push(text.slice(startIndex, index));
       startIndex = index + marker.length;
     }

@@ -7,6 +7,9 @@ export const CHECKBOX = '☐';
 export const RADIO = '○';
 export const GAP = '\t';
 
+/** Right-aligned numbers, lost bullets and inexact typing shift the items of one list by a space. */
+export const INDENT_TOLERANCE = 1;
+
 export interface ListMarker {
   kind: 'number' | 'letter' | 'bullet' | 'checkbox' | 'radio';
   /** Equal for the items of one list: `1.`, `(a)`, `-`. */
@@ -51,6 +54,10 @@ export function mergeLines(
 
 export function isPlainLine(line: TextLine): boolean {
   return line.marker === undefined && line.headingStyle === undefined;
+}
+
+export function hasSameIndent(line: TextLine, otherLine: TextLine | undefined): boolean {
+  return otherLine !== undefined && Math.abs(line.indent - otherLine.indent) <= INDENT_TOLERANCE;
 }
 
 export function hasBoxMarker({ marker }: TextLine): boolean {
