@@ -1,4 +1,4 @@
-import { buildOutline, type OutlineItem } from '@form-kiosk/domain';
+import { buildOutline, findQuestion, type FormDefinition, type OutlineItem } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
@@ -6,7 +6,7 @@ import { ReorderableList } from '../../../questions/editorFields/ReorderableList
 import { spacing, useLayout } from '../../../ui';
 import { DetailLinks } from '../details/DetailLinks';
 import { InlineDetails } from '../details/InlineDetails';
-import { useEditorSelector } from '../state/EditorStoreContext';
+import { useEditorSelector, useEditorStore } from '../state/EditorStoreContext';
 import { useIsPhoneLayout } from '../useIsPhoneLayout';
 import { EmptyOutline } from './EmptyOutline';
 import { QuestionRow } from './QuestionRow';
@@ -17,6 +17,7 @@ import { useSelectionScroll } from './useSelectionScroll';
 /** The outline holds only ids and each row selects its own question, so typing re-renders one row. */
 export function QuestionList(): ReactNode {
   const outline = useEditorSelector(({ definition }) => buildOutline(definition));
+  const { state } = useEditorStore();
   const { gutter } = useLayout();
   const isPhoneLayout = useIsPhoneLayout();
   const { dropQuestion } = useQuestionActions();
@@ -26,7 +27,7 @@ export function QuestionList(): ReactNode {
     <ReorderableList
       {...scrollProps}
       data={outline}
-      keyExtractor={getItemKey}
+      keyExtractor={(item) => getItemKey(item, state.definition)}
       renderItem={renderItem}
       handleColumnWidth={gutter + spacing.xxl}
       contentContainerStyle={styles.content}
@@ -41,8 +42,14 @@ export function QuestionList(): ReactNode {
   );
 }
 
-function getItemKey(item: OutlineItem): string {
-  return item.kind === 'question' ? item.questionId : `heading.${item.firstQuestionId}`;
+/**
+ * On a device, a dropped row keeps its drag offset until its layout changes. A section's only
+ * question can join the next section without moving, so the section in its key remounts the row.
+ */
+function getItemKey(item: OutlineItem, definition: FormDefinition): string {
+  return item.kind === 'question'
+    ? `${item.questionId}.${findQuestion(definition, item.questionId)?.sectionTitle}`
+    : `heading.${item.firstQuestionId}`;
 }
 
 function renderItem({ item, drag, isActive }: RenderItemParams<OutlineItem>): ReactNode {
