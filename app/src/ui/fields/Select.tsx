@@ -48,7 +48,7 @@ export function Select<TValue>(props: SelectProps<TValue>): ReactNode {
           style={[
             styles.box,
             styles.paddedBox,
-            isFilter && styles.quietBox,
+            isFilter && styles.hairlineBox,
             props.error !== undefined && styles.invalidBox,
           ]}
         >

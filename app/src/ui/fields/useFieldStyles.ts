@@ -14,7 +14,7 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   paddedBox: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  quietBox: { borderColor: colors.outlineVariant },
+  hairlineBox: { borderColor: colors.outlineVariant },
   // The inset shadow thickens the border without moving the content.
   focusedBox: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.error, boxShadow: `inset 0 0 0 1px ${colors.error}` },

@@ -1,4 +1,9 @@
-import { buildOutline, findQuestion, type FormDefinition, type OutlineItem } from '@form-kiosk/domain';
+import {
+  buildOutline,
+  findQuestion,
+  type FormDefinition,
+  type OutlineItem,
+} from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';

@@ -17,7 +17,7 @@ interface DialogContent {
   mainAction: ButtonProps;
 }
 
-/** Names what stands in the way of a launch, and offers the ways past it. */
+/** Describes the launch blocker, and offers the actions that remove or accept it. */
 export function LaunchDialog({ pausedLaunch, onSetPin, onCancel }: LaunchDialogProps): ReactNode {
   const navigation = useAppNavigation();
 
@@ -50,11 +50,11 @@ function getDialogContent(
   launch: PausedLaunch,
   { onSetPin, onEdit }: { onSetPin(): void; onEdit(formId: string): void },
 ): DialogContent {
-  const { obstacle } = launch;
+  const { blocker } = launch;
   const publishAction = { label: 'Publish and launch', onPress: launch.publishAndLaunch };
   const editAction = { label: 'Edit form', onPress: () => onEdit(launch.formId) };
 
-  switch (obstacle.status) {
+  switch (blocker.status) {
     case 'archived':
       return {
         title: 'This form is archived',
@@ -64,37 +64,37 @@ function getDialogContent(
     case 'unpublished':
       return {
         title: 'This form isn’t published yet',
-        message: obstacle.isPublishable
+        message: blocker.isPublishable
           ? 'The kiosk shows the published form. You can still edit it afterwards.'
           : 'The kiosk shows the published form. Finish it in the editor, then publish it.',
-        mainAction: obstacle.isPublishable ? publishAction : editAction,
+        mainAction: blocker.isPublishable ? publishAction : editAction,
       };
     case 'changed':
       return {
         title: 'Your latest changes aren’t published',
-        message: obstacle.isPublishable
-          ? `People will see v${obstacle.versionName} unless you publish them.`
-          : `They aren’t ready to publish, so people will see v${obstacle.versionName}.`,
+        message: blocker.isPublishable
+          ? `People will see v${blocker.versionName} unless you publish them.`
+          : `They aren’t ready to publish, so people will see v${blocker.versionName}.`,
         secondaryAction: {
-          label: `Launch v${obstacle.versionName}`,
-          onPress: launch.acceptObstacle,
+          label: `Launch v${blocker.versionName}`,
+          onPress: launch.acceptBlocker,
         },
-        mainAction: obstacle.isPublishable ? publishAction : editAction,
+        mainAction: blocker.isPublishable ? publishAction : editAction,
       };
     case 'no_pin':
       return {
         title: 'Protect the kiosk with a PIN?',
         message:
           'You leave the kiosk by holding the top-right corner for 3 seconds. Without a PIN, anyone can do that and read your responses.',
-        secondaryAction: { label: 'Launch without PIN', onPress: launch.acceptObstacle },
+        secondaryAction: { label: 'Launch without PIN', onPress: launch.acceptBlocker },
         mainAction: { label: 'Set PIN', onPress: onSetPin },
       };
     case 'no_camera_access':
       return {
-        title: obstacle.hasCamera ? 'Camera access is off' : 'This device has no camera',
+        title: blocker.hasCamera ? 'Camera access is off' : 'This device has no camera',
         message: 'This form asks for a photo, and people won’t be able to take one.',
-        secondaryAction: { label: 'Launch anyway', onPress: launch.acceptObstacle },
-        mainAction: obstacle.hasCamera
+        secondaryAction: { label: 'Launch anyway', onPress: launch.acceptBlocker },
+        mainAction: blocker.hasCamera
           ? { label: 'Open Settings', onPress: () => void Linking.openSettings() }
           : editAction,
       };

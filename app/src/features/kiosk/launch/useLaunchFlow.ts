@@ -6,20 +6,20 @@ import type { AppServices } from '../../../services/AppServices';
 import { useServices } from '../../../services/useServices';
 import { useSnackbar } from '../../../ui';
 import { useKioskMode } from '../useKioskMode';
-import { findLaunchObstacle, type LaunchObstacle, type LaunchRequest } from './findLaunchObstacle';
+import { findLaunchBlocker, type LaunchBlocker, type LaunchRequest } from './findLaunchBlocker';
 
 interface LaunchAttempt extends LaunchRequest {
   /** Runs before the checks. */
-  removeObstacle?(services: AppServices, formId: string): Promise<void>;
+  removeBlocker?(services: AppServices, formId: string): Promise<void>;
 }
 
 /** A launch that waits for the admin, with the ways to continue it. */
 export interface PausedLaunch {
   formId: string;
-  obstacle: LaunchObstacle;
+  blocker: LaunchBlocker;
   isBusy: boolean;
   retryLaunch(): void;
-  acceptObstacle(): void;
+  acceptBlocker(): void;
   publishAndLaunch(): void;
   unarchiveAndLaunch(): void;
 }
@@ -34,14 +34,14 @@ export function useLaunchFlow(): LaunchFlow {
   const services = useServices();
   const showSnackbar = useSnackbar();
   const { enterKiosk } = useKioskMode();
-  const [pause, setPause] = useState<{ request: LaunchRequest; obstacle: LaunchObstacle }>();
+  const [pause, setPause] = useState<{ request: LaunchRequest; blocker: LaunchBlocker }>();
 
   const { mutate: attemptLaunch, isPending } = useMutation({
-    async mutationFn({ removeObstacle, ...request }: LaunchAttempt) {
-      await removeObstacle?.(services, request.formId);
-      const obstacle = await findLaunchObstacle(services, request);
-      setPause(obstacle && { request, obstacle });
-      if (obstacle === undefined) {
+    async mutationFn({ removeBlocker, ...request }: LaunchAttempt) {
+      await removeBlocker?.(services, request.formId);
+      const blocker = await findLaunchBlocker(services, request);
+      setPause(blocker && { request, blocker });
+      if (blocker === undefined) {
         await enterKiosk(request.formId);
       }
     },
@@ -52,23 +52,23 @@ export function useLaunchFlow(): LaunchFlow {
   });
 
   return {
-    startLaunch: (formId) => attemptLaunch({ formId, acceptedObstacles: [] }),
+    startLaunch: (formId) => attemptLaunch({ formId, acceptedBlockers: [] }),
     cancelLaunch: () => setPause(undefined),
     pausedLaunch: pause && {
       formId: pause.request.formId,
-      obstacle: pause.obstacle,
+      blocker: pause.blocker,
       isBusy: isPending,
       retryLaunch: () => attemptLaunch(pause.request),
-      acceptObstacle: () =>
+      acceptBlocker: () =>
         attemptLaunch({
           formId: pause.request.formId,
-          acceptedObstacles: [...pause.request.acceptedObstacles, pause.obstacle.status],
+          acceptedBlockers: [...pause.request.acceptedBlockers, pause.blocker.status],
         }),
-      publishAndLaunch: () => attemptLaunch({ ...pause.request, removeObstacle: publishDraft }),
+      publishAndLaunch: () => attemptLaunch({ ...pause.request, removeBlocker: publishDraft }),
       unarchiveAndLaunch: () =>
         attemptLaunch({
           ...pause.request,
-          removeObstacle: ({ database }, formId) => unarchiveForm(database, formId),
+          removeBlocker: ({ database }, formId) => unarchiveForm(database, formId),
         }),
     },
   };

@@ -42,7 +42,7 @@ export function DurationRow(props: DurationRowProps): ReactNode {
   }
 
   const stepper = (
-    <View style={[fieldStyles.box, fieldStyles.quietBox, isInvalid && fieldStyles.invalidBox]}>
+    <View style={[fieldStyles.box, fieldStyles.hairlineBox, isInvalid && fieldStyles.invalidBox]}>
       <IconButton
         icon="minus"
         label={`Decrease: ${title}`}

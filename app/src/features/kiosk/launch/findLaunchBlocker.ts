@@ -4,37 +4,37 @@ import { listFormVersions } from '../../../database/formVersions';
 import { hasKioskPin } from '../../../database/kioskPins';
 import type { AppServices } from '../../../services/AppServices';
 
-export type LaunchObstacle =
+export type LaunchBlocker =
   | Exclude<LaunchReadiness, { status: 'ready' }>
   | { status: 'no_pin' }
   | { status: 'no_camera_access'; hasCamera: boolean };
 
 export interface LaunchRequest {
   formId: string;
-  /** The obstacles despite which the admin chose to launch. */
-  acceptedObstacles: LaunchObstacle['status'][];
+  /** The blockers despite which the admin chose to launch. */
+  acceptedBlockers: LaunchBlocker['status'][];
 }
 
 /** Returns the first thing that the admin must decide before the kiosk can start. */
-export async function findLaunchObstacle(
+export async function findLaunchBlocker(
   { database, camera }: AppServices,
-  { formId, acceptedObstacles }: LaunchRequest,
-): Promise<LaunchObstacle | undefined> {
+  { formId, acceptedBlockers }: LaunchRequest,
+): Promise<LaunchBlocker | undefined> {
   const { status: formStatus, draft, currentVersionId } = await getForm(database, formId);
   const versions = await listFormVersions(database, formId);
   const version = versions.find(({ id }) => id === currentVersionId);
   const currentVersion = version && { ...version, name: getVersionName(version, versions) };
 
   const readiness = getLaunchReadiness({ formStatus, workingCopy: draft, currentVersion });
-  if (readiness.status !== 'ready' && !acceptedObstacles.includes(readiness.status)) {
+  if (readiness.status !== 'ready' && !acceptedBlockers.includes(readiness.status)) {
     return readiness;
   }
-  if (!acceptedObstacles.includes('no_pin') && !(await hasKioskPin(database, formId))) {
+  if (!acceptedBlockers.includes('no_pin') && !(await hasKioskPin(database, formId))) {
     return { status: 'no_pin' };
   }
 
   const needsCamera = currentVersion?.definition.questions.some(({ type }) => type === 'photo');
-  if (!needsCamera || acceptedObstacles.includes('no_camera_access')) {
+  if (!needsCamera || acceptedBlockers.includes('no_camera_access')) {
     return undefined;
   }
   // The permission prompt may not appear once the system lock is on.
