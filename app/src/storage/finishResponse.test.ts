@@ -5,12 +5,14 @@ import {
   buildTextInput,
 } from '../../../domain/test/builders';
 import { seedForm } from '../../dev/sampleData/seedForm';
+import { createFileConnection } from '../../test/createFileConnection';
 import { createTestServices } from '../../test/createTestServices';
 import { dumpDatabase } from '../../test/dumpDatabase';
+import { readDatabaseFiles } from '../../test/readDatabaseFiles';
 import { listPendingResponses, savePendingResponse } from '../database/pendingResponses';
 import { findResponse } from '../database/responses';
 import { readAttachmentDataUri } from './attachments';
-import { abandonResponse, submitResponse } from './finishResponse';
+import { abandonResponse, discardResponse, submitResponse } from './finishResponse';
 
 const definition = buildDefinition({
   questions: [buildQuestion({ id: 'name' }), buildQuestion({ id: 'signature', type: 'signature' })],
@@ -72,6 +74,20 @@ test('abandoning a response whose only input is spaces stores nothing', async ()
   await abandonResponse(services, pendingResponse);
 
   expect(dumpDatabase(services.connection)).toMatchObject({ responses: [], pending_responses: [] });
+});
+
+test('discarding a response whose only input was cleared leaves the text in no file', async () => {
+  const services = await createTestServices({ connection: createFileConnection() });
+  const pendingResponse = buildPendingResponse({
+    ...(await seedForm(services, { definition })),
+    inputs: { name: buildTextInput('penicillin') },
+  });
+  await savePendingResponse(services.database, pendingResponse);
+
+  await discardResponse(services, { ...pendingResponse, inputs: {} });
+
+  const fileBytes = Buffer.concat(Object.values(readDatabaseFiles(services.connection)));
+  expect(fileBytes.includes('penicillin')).toBe(false);
 });
 
 test('with shouldKeepPartialAnswers off, an abandoned response is stored without answers', async () => {

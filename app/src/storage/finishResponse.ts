@@ -73,7 +73,9 @@ async function storeResponse(
     await writeAttachment(storage.files, attachmentPath, renderSignaturePng(strokes));
   }
   await saveResponse(storage.database, response);
-  await purgeDroppedInputs(storage, pendingResponse, response.answers);
+  if (Object.keys(pendingResponse.inputs).length > response.answers.length) {
+    await purgeDroppedInputs(storage, pendingResponse, response.answers);
+  }
 }
 
 /** Runs after the commit, so a failure is only logged. The next launch repeats both steps. */
@@ -82,9 +84,6 @@ async function purgeDroppedInputs(
   { inputs }: PendingResponse,
   storedAnswers: Answer[],
 ): Promise<void> {
-  if (Object.keys(inputs).length === storedAnswers.length) {
-    return;
-  }
   const storedPaths = storedAnswers.flatMap((answer) => answer.attachmentPath ?? []);
   try {
     await deleteAttachments(files, difference(listPhotoPaths(inputs), storedPaths));
