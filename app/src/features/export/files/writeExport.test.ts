@@ -242,6 +242,13 @@ describe('ZIP', () => {
     expect(Buffer.from(entries['images/2027-03-09_r1_F-sign-here.png']).toString()).toBe('photo');
   });
 
+  test('a missing image does not prevent the export of the others', async () => {
+    await seedVersion(questions, [{ id: 'r1', values: { a: true, b: true } }]);
+    await services.files.deletePath('/data/attachments/r1_a.png');
+
+    expect(Object.keys(await exportZip())).toContain('images/2027-03-09_r1_F-sign-here.png');
+  });
+
   test('the CSV equals the CSV export', async () => {
     await seedVersion(questions, [{ values: { a: true } }]);
 

@@ -32,6 +32,7 @@ export async function writeZip(job: ExportJob): Promise<void> {
   await services.files.deletePath(stagingDirectory);
 }
 
+/** Skips a missing file, so that one lost image does not prevent the export of the others. */
 async function copyAttachments(job: ExportJob): Promise<void> {
   const { database, files } = job.services;
   await files.createDirectory(job.outputPath);
@@ -44,10 +45,11 @@ async function copyAttachments(job: ExportJob): Promise<void> {
     for (const record of records) {
       for (const attachment of attachmentsByResponseId[record.id] ?? []) {
         job.signal.throwIfAborted();
-        await files.copyFile(
-          resolveDataPath(files, attachment.attachmentPath),
-          `${job.outputPath}/${buildAttachmentName(job.plan.table, record, attachment)}`,
-        );
+        const sourcePath = resolveDataPath(files, attachment.attachmentPath);
+        const fileName = buildAttachmentName(job.plan.table, record, attachment);
+        if (await files.hasPath(sourcePath)) {
+          await files.copyFile(sourcePath, `${job.outputPath}/${fileName}`);
+        }
       }
     }
   });
