@@ -1,5 +1,8 @@
 const preset = require('@react-native/jest-preset');
 
+// West of UTC, a calendar date that is parsed as an instant displays as the previous day.
+process.env.TZ = 'America/Los_Angeles';
+
 const ES_MODULE_PACKAGES = [
   '@?react-native',
   '@react-navigation',
