@@ -50,6 +50,7 @@ test.each([
   ['foreign_keys', 1],
   ['secure_delete', 1],
   ['synchronous', 2],
+  ['temp_store', 2],
 ])('the open database has %s = %d', async (pragma, expected) => {
   const { sqliteDatabase } = await createMigratedConnection();
 

@@ -3,7 +3,13 @@ import type { SqlConnection } from '../services/SqlConnection';
 import { createDatabase, type Database } from './createDatabase';
 import migrationStatements from './migrations/statements.json';
 
-const CONNECTION_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
+const CONNECTION_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  // On Android, SQLite has no writable directory for the temporary files of a large statement.
+  'temp_store = MEMORY',
+];
 
 export class NewerDatabaseError extends Error {}
 

@@ -51,13 +51,9 @@ function reencodeImage(sourceBase64: string, { maxDimension, format }: ImportIma
   const { imageFormat, quality, backgroundColor } = ENCODINGS[format];
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(backgroundColor));
-  canvas.drawImageRectOptions(
-    source,
-    Skia.XYWHRect(0, 0, source.width(), source.height()),
-    Skia.XYWHRect(0, 0, width, height),
-    FilterMode.Linear,
-    MipmapMode.Linear,
-  );
+  // On a device, `drawImageRectOptions` ignores mipmaps, so a large reduction would alias.
+  canvas.scale(width / source.width(), height / source.height());
+  canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   const result = surface.makeImageSnapshot();
   const base64 = result.encodeToBase64(imageFormat, quality);
   for (const resource of [result, surface, source, data]) {
