@@ -50,7 +50,8 @@ export function EditorToolbar({ publish }: { publish: DraftWrite }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  phoneButton: { minWidth: '44%' },
+  // Yoga wraps as if a percentage `minWidth` referred to the grandparent, so this is a basis.
+  phoneButton: { flexBasis: '44%' },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
