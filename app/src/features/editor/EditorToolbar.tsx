@@ -50,8 +50,8 @@ export function EditorToolbar({ publish }: { publish: DraftWrite }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Yoga wraps as if a percentage `minWidth` referred to the grandparent, so this is a basis.
-  phoneButton: { flexBasis: '44%' },
+  // In points, because Yoga wraps a row as if a percentage referred to the row's parent.
+  phoneButton: { minWidth: 120 },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
