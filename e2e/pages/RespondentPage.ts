@@ -65,7 +65,9 @@ export class RespondentPage extends BasePage {
       x: box.x + x * box.width,
       y: box.y + y * box.height,
     }));
-    await dragTouch(this.page, points);
+    // A touch that ends at speed is a fling, and Chromium ignores the first tap after one.
+    const restPoint = { x: points.at(-1).x + 1, y: points.at(-1).y };
+    await dragTouch(this.page, [...points, restPoint]);
   }
 
   async takePhoto() {
