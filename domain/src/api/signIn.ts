@@ -7,9 +7,8 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 /** Normalizes an address, so that case and surrounding spaces never create a second account. */
 export const accountEmailSchema = z
   .string()
-  .refine((text) => parseEmail(text) !== undefined, 'Enter an email address like name@example.com.')
-  .trim()
-  .toLowerCase();
+  .transform(parseEmail)
+  .pipe(z.string('Enter an email address like name@example.com.').toLowerCase());
 
 export const signInCodeRequestSchema = z.object({ email: accountEmailSchema });
 
