@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { minutesToMilliseconds } from 'date-fns';
 import type { FastifyInstance } from 'fastify';
-import { CLOUD_DRAFT_TIMEOUT_MS } from '@form-kiosk/domain';
+import { CLOUD_DRAFT_TIMEOUT_MILLISECONDS } from '@form-kiosk/domain';
 import type { Config } from './config';
 import { deleteExpiredRows } from './database/deleteExpiredRows';
 import type { Database } from './database/openDatabase';
@@ -9,7 +9,7 @@ import { serializeError } from './http/serializeError';
 
 const CLEANUP_INTERVAL_MILLISECONDS = minutesToMilliseconds(10);
 /** Drafting is the slowest request that shutdown waits for. */
-const SHUTDOWN_TIMEOUT_MILLISECONDS = CLOUD_DRAFT_TIMEOUT_MS + 5_000;
+const SHUTDOWN_TIMEOUT_MILLISECONDS = CLOUD_DRAFT_TIMEOUT_MILLISECONDS + 5_000;
 
 /** Listens until a termination signal, then drains open requests. Resolves to the base URL. */
 export function startServer(

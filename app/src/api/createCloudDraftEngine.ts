@@ -1,4 +1,4 @@
-import { CLOUD_DRAFT_TIMEOUT_MS, draftResponseSchema } from '@form-kiosk/domain';
+import { CLOUD_DRAFT_TIMEOUT_MILLISECONDS, draftResponseSchema } from '@form-kiosk/domain';
 import type { RequestFailure } from '../services/account';
 import type { DraftEngine, DraftErrorCode } from '../services/DraftEngine';
 import type { ApiClient } from './ApiClient';
@@ -24,7 +24,7 @@ export function createCloudDraftEngine(client: ApiClient): DraftEngine {
         path: '/drafts',
         body: { prompt, maxQuestionCount },
         responseSchema: draftResponseSchema,
-        timeoutMilliseconds: CLOUD_DRAFT_TIMEOUT_MS,
+        timeoutMilliseconds: CLOUD_DRAFT_TIMEOUT_MILLISECONDS,
         signal,
       });
       return result.status === 'succeeded'

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
-  CLOUD_DRAFT_TIMEOUT_MS,
+  CLOUD_DRAFT_TIMEOUT_MILLISECONDS,
   draftRequestSchema,
   draftResponseSchema,
 } from '@form-kiosk/domain';
@@ -44,7 +44,7 @@ export const draftRoutes: FastifyPluginAsyncZod<DraftRoutesOptions> = async (
 /** Aborts when the client disconnects or the timeout elapses, which frees the model server. */
 function createGenerationSignal(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), CLOUD_DRAFT_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), CLOUD_DRAFT_TIMEOUT_MILLISECONDS);
   reply.raw.once('close', () => {
     clearTimeout(timer);
     controller.abort();

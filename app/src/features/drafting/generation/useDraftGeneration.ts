@@ -1,4 +1,4 @@
-import { CLOUD_DRAFT_TIMEOUT_MS, type DraftRequest } from '@form-kiosk/domain';
+import { CLOUD_DRAFT_TIMEOUT_MILLISECONDS, type DraftRequest } from '@form-kiosk/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import {
@@ -75,5 +75,5 @@ export function useDraftGeneration(
 
 /** The first attempt and its retry share one deadline. */
 function addCloudTimeout(signal: AbortSignal): AbortSignal {
-  return AbortSignal.any([signal, AbortSignal.timeout(CLOUD_DRAFT_TIMEOUT_MS)]);
+  return AbortSignal.any([signal, AbortSignal.timeout(CLOUD_DRAFT_TIMEOUT_MILLISECONDS)]);
 }
