@@ -16,6 +16,7 @@ const REQUEST_PREFIX =
   /^(?:please )?(?:(?:i|we)(?: need| want| would like|['’]d like)|create|make|build|draft|generate|it should)?(?: me)? ?(?:an? |the )?/i;
 const ITEM_PREFIX = /^(?:(?:also|then|finally|add|(?:finish|end) with) )*(?:(?:an?|the|their) )?/i;
 const FILLER_ONLY = /^(?:(?:please|also|then|finally|it|should|we|i|want|need),? ?)*$/i;
+const REMARK = /^[^,:]+ (?:is|are|should be|must be) (?:required|mandatory|optional)$/i;
 const REQUIRED_PREFIX = /^(required|optional) (.+)/i;
 
 /**
@@ -79,7 +80,7 @@ function splitSentence(
     return { subject, items: splitOutsideBrackets(list, ITEM_SEPARATOR) };
   }
   const items = splitOutsideBrackets(text, ITEM_SEPARATOR);
-  return canBeTitle && !items.some(isFieldName)
+  return REMARK.test(text) || (canBeTitle && !items.some(isFieldName))
     ? { subject: text, items: [] }
     : { subject: '', items };
 }

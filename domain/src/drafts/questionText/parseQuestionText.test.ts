@@ -217,6 +217,12 @@ describe('a sentence that lists fields', () => {
     });
   });
 
+  test('makes no question of a remark about a field', () => {
+    const form = parseQuestionText('Ask for name and email. Email is required.');
+
+    expect(listContents(form)).toEqual([['Name'], ['Email']]);
+  });
+
   test.each([
     ['name, email', [['Name'], ['Email']]],
     ['contact form - name, email', [['Name'], ['Email']]],
