@@ -19,8 +19,9 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testEnvironment: '<rootDir>/test/AppTestEnvironment.js',
   testTimeout: 30_000,
-  // React stops rendering for the rest of a file if a test ends with its microtask still faked.
-  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+  // StatusBar keeps an immediate's handle across tests. Passing a fake handle to Node's
+  // clearImmediate stalls every later immediate, and with them React's scheduler.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
   transform: {
     ...preset.transform,
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),

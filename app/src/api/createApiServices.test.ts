@@ -127,7 +127,7 @@ test.each([
   ['fetchEntitlement', 10_000, 'timeout', (api) => api.billingProvider.fetchEntitlement()],
   ['generateDraft', 20_000, 'busy', (api) => generateDraft(api)],
 ])('%s fails after %d ms with %s', async (_name, timeout, code, sendRequest) => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'] });
+  jest.useFakeTimers();
   const result = sendRequest(await setUpApi({}));
   await once(httpServer, 'request');
   const startTime = jest.now();
