@@ -26,6 +26,6 @@ export function ScreenIntro({ title, message, badge }: ScreenIntroProps): ReactN
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,12 +6,12 @@ const TIPS: { icon: IconName; title: string; description: string }[] = [
   {
     icon: 'format-list-numbered',
     title: 'Questions',
-    description: 'One per line, with or without numbers and blanks.',
+    description: 'One per line, numbered or not.',
   },
   {
     icon: 'checkbox-marked-outline',
     title: 'Options',
-    description: 'Listed below a question, or like Small / Large.',
+    description: 'Below the question, or after it: S / M / L.',
   },
   { icon: 'asterisk', title: 'Required', description: 'Put * after the question.' },
 ];

@@ -10,7 +10,7 @@ import { useIsPhoneLayout } from './useIsPhoneLayout';
 /** The buttons below the question list. */
 export function EditorToolbar({ publish }: { publish: DraftWrite }): ReactNode {
   const styles = useStyles();
-  const { gutter, isShort } = useLayout();
+  const { gutter } = useLayout();
   const isPhoneLayout = useIsPhoneLayout();
   const { openOverlay } = useEditorStore();
   const { openQuestionTypes } = useQuestionActions();
@@ -22,7 +22,7 @@ export function EditorToolbar({ publish }: { publish: DraftWrite }): ReactNode {
   } as const;
 
   if (isPhoneLayout) {
-    const sizeProps = { shouldGrow: true, isProminent: !isShort, style: styles.phoneButton };
+    const sizeProps = { shouldGrow: true, isProminent: true, style: styles.phoneButton };
     return (
       <ActionBar>
         <Button {...addButtonProps} {...sizeProps} />

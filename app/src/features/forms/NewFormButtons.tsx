@@ -6,14 +6,15 @@ import { Button } from '../../ui';
 export function NewFormButtons({ shouldGrow }: { shouldGrow?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const openNewForm = useOpenNewForm();
+  const sizeProps = { shouldGrow, isProminent: shouldGrow };
   return (
     <>
-      <Button label="New blank" icon="plus" shouldGrow={shouldGrow} onPress={openNewForm} />
+      <Button label="New blank" icon="plus" {...sizeProps} onPress={openNewForm} />
       <Button
         label="New with AI"
         icon="auto-fix"
         variant="filled"
-        shouldGrow={shouldGrow}
+        {...sizeProps}
         onPress={() => navigation.navigate('AiDraft')}
       />
     </>

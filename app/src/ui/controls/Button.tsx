@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { ProBadge } from '../display/Badge';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useLayout } from '../layout/useLayout';
 import type { ColorRole } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useAppTheme } from '../theme/theme';
@@ -26,6 +27,7 @@ export interface ButtonProps {
   icon?: IconName;
   /** Distinguishes buttons that share a `label`. It must contain `label`. */
   accessibilityLabel?: string;
+  /** Enlarges the button, except on a short screen. */
   isProminent?: boolean;
   /** Shares the free width of a row with its siblings. */
   shouldGrow?: boolean;
@@ -40,6 +42,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactNode {
   const { label, variant = 'outlined', icon, isDisabled = false, isBusy = false } = props;
   const styles = useStyles();
+  const { isShort } = useLayout();
   const hasContainer = variant !== 'text' && variant !== 'destructiveText';
   const contentColor = isDisabled ? 'onSurfaceDisabled' : CONTENT_COLORS[variant];
   return (
@@ -52,7 +55,7 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         styles[variant],
-        props.isProminent && styles.prominent,
+        props.isProminent && !isShort && styles.prominent,
         props.shouldGrow && styles.growing,
         isDisabled && (hasContainer ? styles.disabled : styles.disabledText),
         props.style,

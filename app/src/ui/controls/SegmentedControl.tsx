@@ -23,8 +23,10 @@ interface SegmentedControlProps<TValue> {
 export function SegmentedControl<TValue>(props: SegmentedControlProps<TValue>): ReactNode {
   const { label, options, value, onChange, role = 'radio', style } = props;
   const styles = useStyles();
-  const { isCompact, isShort } = useLayout();
+  const { isCompact, isShort, isSmallPhone } = useLayout();
   const isTabList = role === 'tab';
+  // On a short screen, a tab list shares the app bar with the title and the actions.
+  const isDense = isCompact || (isShort && isTabList);
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
@@ -50,7 +52,11 @@ export function SegmentedControl<TValue>(props: SegmentedControlProps<TValue>): 
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                style={[styles.label, !isCompact && !isShort && styles.wideLabel]}
+                style={[
+                  styles.label,
+                  isSmallPhone && styles.smallLabel,
+                  !isDense && styles.wideLabel,
+                ]}
               >
                 {option.label}
               </Text>
@@ -76,5 +82,6 @@ const useStyles = createThemedStyles(({ colors, shadows, dark }) => ({
     boxShadow: dark ? undefined : shadows.card,
   },
   label: { fontSize: 14, textAlign: 'center' },
+  smallLabel: { fontSize: 13 },
   wideLabel: { paddingHorizontal: spacing.sm },
 }));

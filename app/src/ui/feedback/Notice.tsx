@@ -16,12 +16,19 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   error: 'alert-circle',
 };
 
+const MIN_INLINE_TEXT_WIDTH = 400;
+
+interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
 interface NoticeProps {
   title: string;
   message?: string;
   tone?: Tone;
   icon?: IconName;
-  actions?: { label: string; onPress(): void }[];
+  actions?: NoticeAction[];
   onDismiss?(): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -49,16 +56,14 @@ export function Notice(props: NoticeProps): ReactNode {
           <Text variant="titleSmall" color={content}>
             {title}
           </Text>
-          {message !== undefined && <Text color={content}>{message}</Text>}
+          {message !== undefined && (
+            <Text color={tone === 'neutral' ? 'onSurfaceVariant' : content}>{message}</Text>
+          )}
         </View>
         {actions !== undefined && (
           <View style={styles.actions}>
-            {actions.map(({ label, onPress }) => (
-              <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
-                <Text variant="titleSmall" color={content} style={styles.actionLabel}>
-                  {label}
-                </Text>
-              </Touchable>
+            {actions.map((action) => (
+              <NoticeLink key={action.label} tone={tone} {...action} />
             ))}
           </View>
         )}
@@ -72,17 +77,42 @@ export function Notice(props: NoticeProps): ReactNode {
   );
 }
 
+function NoticeLink({ label, tone, onPress }: NoticeAction & { tone: Tone }): ReactNode {
+  const isNeutral = tone === 'neutral';
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.action}>
+      <Text
+        variant="titleSmall"
+        color={isNeutral ? 'primary' : TONE_COLORS[tone].content}
+        style={!isNeutral && styles.underlined}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.card },
-  body: { flex: 1 },
-  texts: { gap: 2 },
+  // The actions sit beside the texts in a wide notice, and wrap below them in a narrow one.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.xl,
+    rowGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INLINE_TEXT_WIDTH, gap: 2 },
   actions: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xl,
-    marginBottom: -spacing.sm,
+    marginVertical: -spacing.sm,
+    paddingRight: spacing.xxs,
   },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  underlined: { textDecorationLine: 'underline' },
   dismissButton: { margin: -spacing.sm },
 });

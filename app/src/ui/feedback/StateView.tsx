@@ -21,17 +21,24 @@ interface StateViewProps extends PropsWithChildren {
 /** The body of an empty, failed or locked screen: tiles, a headline, one sentence and one action. */
 export function StateView(props: StateViewProps): ReactNode {
   const { kind, title, message, action, headingLevel = 2, children } = props;
-  const { isShort } = useLayout();
+  const { isCompact, isShort, isSmallPhone } = useLayout();
   useAnnouncement(kind === 'error' ? title : undefined);
   return (
-    <ScreenContent isNarrow style={styles.content}>
+    <ScreenContent
+      isNarrow
+      style={[styles.content, (isShort || isSmallPhone) && styles.denseContent]}
+    >
       {!isShort && <StateIllustration kind={kind} />}
       <View style={styles.texts}>
         {kind === 'locked' && <ProBadge />}
         <Text variant="headlineMedium" headingLevel={headingLevel} style={styles.title}>
           {title}
         </Text>
-        <Text variant="bodyLarge" color="onSurfaceVariant" style={styles.message}>
+        <Text
+          variant="bodyLarge"
+          color="onSurfaceVariant"
+          style={[styles.message, !isCompact && styles.wideMessage]}
+        >
           {message}
         </Text>
       </View>
@@ -50,8 +57,10 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingTop: spacing.md,
   },
+  denseContent: { gap: spacing.md, paddingTop: spacing.xxs },
   texts: { maxWidth: '100%', alignItems: 'center', gap: spacing.xs },
   title: { textAlign: 'center' },
   message: { maxWidth: 340, textAlign: 'center' },
+  wideMessage: { maxWidth: 420 },
   action: { minWidth: 200 },
 });

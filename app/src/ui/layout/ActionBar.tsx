@@ -23,7 +23,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
   },
-  shortBar: { paddingVertical: spacing.xxs },
+  shortBar: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
   row: {
     width: '100%',
     maxWidth: sizes.narrowContentWidth,

@@ -55,7 +55,11 @@ export function AppBar({
       </View>
       {hasCenter && <View style={styles.center}>{center}</View>}
       <View
-        style={[styles.actions, !isCompact && styles.spaced, hasCenter && !isShort && styles.fill]}
+        style={[
+          styles.actions,
+          !isCompact && styles.spaced,
+          hasCenter && (isShort ? styles.shortActions : styles.fill),
+        ]}
       >
         {actions}
       </View>
@@ -68,5 +72,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   center: { marginHorizontal: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  // Reserves the width of a button, so that `center` stays in position when `actions` change.
+  shortActions: { minWidth: '22%' },
   spaced: { gap: spacing.xs },
 });

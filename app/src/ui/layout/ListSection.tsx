@@ -7,7 +7,7 @@ import { Card } from './Card';
 
 interface ListSectionProps extends PropsWithChildren {
   title: string;
-  /** Replaces the shadow with a border, for a screen with the `surface` background. */
+  /** For a screen with the `surface` background: a bold title, and a border instead of a shadow. */
   isOutlined?: boolean;
 }
 
@@ -16,7 +16,11 @@ export function ListSection({ title, isOutlined, children }: ListSectionProps): 
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text variant="labelMedium" color="onSurfaceVariant" headingLevel={2}>
+      <Text
+        variant={isOutlined ? 'titleSmall' : 'labelMedium'}
+        color={isOutlined ? 'onSurface' : 'onSurfaceVariant'}
+        headingLevel={2}
+      >
         {title}
       </Text>
       <Card style={isOutlined && styles.outlined}>

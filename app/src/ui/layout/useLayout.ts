@@ -4,6 +4,7 @@ import { spacing } from '../theme/tokens';
 const MEDIUM_MIN_WIDTH = 600;
 const EXPANDED_MIN_WIDTH = 1024;
 const REGULAR_MIN_HEIGHT = 500;
+const SMALL_PHONE_MAX_HEIGHT = 667;
 
 export type Breakpoint = 'compact' | 'medium' | 'expanded';
 
@@ -19,6 +20,8 @@ export interface Layout {
   isExpanded: boolean;
   /** True for a phone in landscape. */
   isShort: boolean;
+  /** True for a compact screen that is no taller than an iPhone SE. */
+  isSmallPhone: boolean;
   /** The horizontal padding of admin screens. */
   gutter: number;
 }
@@ -37,6 +40,7 @@ export function getLayout({ width, height }: { width: number; height: number }):
     isCompact: breakpoint === 'compact',
     isExpanded: breakpoint === 'expanded',
     isShort: height < REGULAR_MIN_HEIGHT,
+    isSmallPhone: breakpoint === 'compact' && height <= SMALL_PHONE_MAX_HEIGHT,
     gutter: GUTTERS[breakpoint],
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useLayout } from '../layout/useLayout';
 import { KIOSK_THEMES, NEUTRAL_TILE_COLORS } from '../theme/kioskThemes';
 import { Tiles, type TileRows, type TileShape } from './Tiles';
 
@@ -12,6 +13,7 @@ const ACCENT_SHAPES: Record<StateKind, TileShape> = {
 };
 
 export function StateIllustration({ kind }: { kind: StateKind }): ReactNode {
+  const { isSmallPhone } = useLayout();
   const pine = KIOSK_THEMES.pine;
   const isColored = kind === 'locked' || kind === 'success';
   const { tile0, tile1, tile2, tile3 } = isColored ? pine : NEUTRAL_TILE_COLORS;
@@ -30,5 +32,5 @@ export function StateIllustration({ kind }: { kind: StateKind }): ReactNode {
           { shape: 'signature', color: tile3, background: tile0 },
         ],
   ];
-  return <Tiles rows={rows} tileSize={64} />;
+  return <Tiles rows={rows} tileSize={isSmallPhone ? 44 : 64} />;
 }

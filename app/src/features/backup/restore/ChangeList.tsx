@@ -1,12 +1,14 @@
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Badge, ListRow, ListSection } from '../../../ui';
 import type { FormChange } from '../files/planRestore';
 import { describeFormChange, hasAdditions } from './describeChanges';
 
 export function ChangeList({ changes }: { changes: FormChange[] }): ReactNode {
+  const [changedForms, unchangedForms] = partition(changes, hasAdditions);
   return (
     <ListSection title="What will change" isOutlined>
-      {changes.map((change) => (
+      {[...changedForms, ...unchangedForms].map((change) => (
         <ListRow
           key={change.form.id}
           title={change.form.title}

@@ -17,10 +17,10 @@ export function RetentionPreviewCard(props: RetentionPreviewCardProps): ReactNod
   const cutoffDate = getLocalDate(cutoff, clock.getUtcOffsetMinutes());
   return (
     <SummaryCard
-      shape="bars"
+      shape="toggle"
       title={`Keeps the last ${formatCount(policy.retentionDays, 'day')}`}
-      description={`Today that goes back to ${formatDate(cutoffDate)}`}
-      note="Older responses go with their signatures and photos whenever the app is open, even in the kiosk. Backups and exports that you’ve shared keep their copies."
+      description={`Currently from ${formatDate(cutoffDate)}`}
+      note="Older responses are deleted, with their signatures and photos, whenever the app is open, even in the kiosk. Backups and exports that you’ve shared keep their copies."
     >
       <CountTable
         columns={[

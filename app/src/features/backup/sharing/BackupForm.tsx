@@ -78,7 +78,7 @@ export function BackupForm({ allForms, initialFormId }: BackupFormProps): ReactN
           shape="check"
           title={fileName}
           description={`${formatCount(forms.length, 'form')} · ${formatCount(responseCount, 'response')}`}
-          note="With every version, kiosk setting, signature and photo. PINs and your sign-in stay on this device."
+          note="Includes every version, kiosk setting, signature and photo. PINs and your sign-in stay on this device."
         />
       </ScreenContent>
       <BackupActionBar task={task} label="Create backup" onPress={requestBackup} />

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Text } from '../../../ui';
+import { createThemedStyles, radii, spacing, Text, useLayout } from '../../../ui';
 
 export function PassphrasePanel({ passphrase }: { passphrase: string }): ReactNode {
   const styles = useStyles();
+  const { isSmallPhone } = useLayout();
   return (
     <View style={styles.panel}>
-      <Text variant="titleLarge" color="onPrimaryContainer" selectable style={styles.passphrase}>
+      <Text
+        variant={isSmallPhone ? 'titleMedium' : 'titleLarge'}
+        color="onPrimaryContainer"
+        selectable
+        style={styles.passphrase}
+      >
         {passphrase}
       </Text>
     </View>
@@ -15,10 +21,10 @@ export function PassphrasePanel({ passphrase }: { passphrase: string }): ReactNo
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.primaryContainer,
   },
-  passphrase: { textAlign: 'center', letterSpacing: 0.6 },
+  passphrase: { textAlign: 'center', letterSpacing: 0.3 },
 }));

@@ -13,7 +13,7 @@ export function CloudSignInNotice(): ReactNode {
     <Notice
       icon="account-outline"
       title="Sign in to use cloud AI"
-      message="It needs an account, but not Pro."
+      message="A free account is enough."
       actions={[{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }]}
     />
   );

@@ -9,10 +9,11 @@ interface DraftButtonProps extends ButtonProps {
 
 /** A button for the `actions` of `DraftLayout`. The filled one goes to the end of the row. */
 export function DraftButton({ isDense, icon, ...buttonProps }: DraftButtonProps): ReactNode {
-  const { isCompact, isExpanded } = useLayout();
+  const { isCompact, isExpanded, isSmallPhone } = useLayout();
   return (
     <Button
       icon={isDense && isCompact ? undefined : icon}
+      isProminent={!isExpanded && !isSmallPhone && !isDense}
       shouldGrow={!isExpanded}
       style={isExpanded && buttonProps.variant === 'filled' && styles.mainButton}
       {...buttonProps}

@@ -52,6 +52,7 @@ export function ModelUnavailableView({
           label="Build from text"
           icon="clipboard-text-outline"
           variant="filled"
+          isProminent
           shouldGrow
           onPress={() => navigation.navigate('BuildFromText', { text: prompt })}
         />

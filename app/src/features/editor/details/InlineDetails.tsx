@@ -26,7 +26,9 @@ export function InlineDetails(): ReactNode {
   ];
 
   return (
-    <View style={{ paddingHorizontal: gutter, paddingTop: spacing.sm }}>
+    <View
+      style={{ paddingHorizontal: gutter, paddingTop: isPhoneLayout ? spacing.xxs : spacing.lg }}
+    >
       <View style={styles.row}>
         <TextInput {...title} scrollEnabled={false} style={[styles.title, titleStyle]} />
       </View>
