@@ -33,6 +33,7 @@ export * from './layout/ListSection';
 export * from './layout/Screen';
 export * from './layout/ScreenContent';
 export * from './layout/ScrollArea';
+export * from './layout/SidePane';
 export * from './layout/SummaryCard';
 export * from './layout/useFocusedInputScroll';
 export * from './layout/useLayout';

@@ -1,11 +1,10 @@
 import type { ResponseQuery } from '@form-kiosk/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useResponseCounts } from '../../responseFilters/useResponseCounts';
-import { createThemedStyles, QueryView, spacing, useLayout } from '../../ui';
+import { QueryView, SidePane, spacing, useLayout } from '../../ui';
 import { DeleteResponsesDialog } from './DeleteResponsesDialog';
 import { ResponseDetailPane } from './detail/ResponseDetailPane';
 import { ResponseStepper } from './detail/ResponseStepper';
@@ -28,10 +27,8 @@ interface ResponseBrowserProps {
 /** The responses that match `query`. The detail is beside the list if it fits, otherwise pushed. */
 export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
   const { query, header, emptyView, onClearFilters } = props;
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const { gutter, isExpanded, isShort } = useLayout();
-  const insets = useSafeAreaInsets();
   const pages = useResponsePages(query);
   // Counting a search scans every response, so it waits until the first page has loaded.
   const counts = useResponseCounts(query, pages.data !== undefined && !pages.isPlaceholderData);
@@ -43,12 +40,6 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
     ? (responses.find(({ id }) => id === openedId) ?? responses[0])
     : undefined;
   const adjacent = useAdjacentResponses(pages, selectedResponse?.id);
-
-  // The pane's background continues below the home bar, and its content stays above it.
-  const edgeToEdgeStyle = {
-    marginBottom: -insets.bottom,
-    paddingBottom: Math.max(insets.bottom + spacing.xxs, spacing.lg),
-  };
 
   function openResponse(responseId: string): void {
     Keyboard.dismiss();
@@ -93,7 +84,7 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
         </QueryView>
       </View>
       {isExpanded && (
-        <View style={[styles.detailPane, edgeToEdgeStyle]}>
+        <SidePane contentStyle={styles.detailPane}>
           {selectedResponse && pages.data && (
             <ResponseDetailPane
               response={selectedResponse}
@@ -102,7 +93,7 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
               onDelete={() => setIdToDelete(selectedResponse.id)}
             />
           )}
-        </View>
+        </SidePane>
       )}
       <DeleteResponsesDialog
         responseIds={idToDelete === undefined ? undefined : [idToDelete]}
@@ -113,17 +104,10 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   shortHeader: { paddingTop: spacing.xs },
   listPane: { width: LIST_PANE_WIDTH, paddingTop: spacing.lg },
-  detailPane: {
-    flex: 1,
-    paddingHorizontal: spacing.xxl,
-    paddingTop: spacing.lg,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.outlineVariant,
-    backgroundColor: colors.background,
-  },
-}));
+  detailPane: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ActionBar,
   createThemedStyles,
   ScrollArea,
+  SidePane,
   spacing,
   useLayout,
   type ScrollAreaHandle,
@@ -26,8 +26,6 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
   const { input, inputFooter, notice, actions, scrollKey, children } = props;
   const styles = useStyles();
   const { isExpanded, gutter } = useLayout();
-  // The pane's background extends behind the home indicator.
-  const bottomInset = useSafeAreaInsets().bottom;
   const scrollRef = useRef<ScrollAreaHandle>(null);
 
   useEffect(() => {
@@ -58,13 +56,13 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
           {inputFooter}
         </ScrollArea>
       </View>
-      <View style={[styles.outputPane, { marginBottom: -bottomInset, paddingBottom: bottomInset }]}>
+      <SidePane>
         <ScrollArea ref={scrollRef} contentContainerStyle={styles.outputContent}>
           {notice}
           {children}
         </ScrollArea>
         <View style={styles.actions}>{actions}</View>
-      </View>
+      </SidePane>
     </View>
   );
 }
@@ -74,12 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderColor: colors.outlineVariant },
   inputPane: { width: INPUT_PANE_WIDTH },
   inputContent: { flexGrow: 1, gap: spacing.xl, padding: spacing.xxl, paddingBottom: spacing.md },
-  outputPane: {
-    flex: 1,
-    borderLeftWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.background,
-  },
   outputContent: {
     flexGrow: 1,
     gap: spacing.md,

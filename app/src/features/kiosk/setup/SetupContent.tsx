@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, Notice, radii, ScreenContent, spacing, useLayout } from '../../../ui';
+import {
+  createThemedStyles,
+  Notice,
+  radii,
+  ScreenContent,
+  SidePane,
+  spacing,
+  useLayout,
+} from '../../../ui';
 import { ExitPinSection } from './ExitPinSection';
 import { FillInRow } from './FillInRow';
 import { LivePreview } from './LivePreview';
@@ -14,7 +22,7 @@ import { VisitorSection } from './VisitorSection';
 export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
   const { form, hasPin } = setup;
   const styles = useStyles();
-  const { isExpanded, gutter } = useLayout();
+  const { isExpanded, isShort, gutter } = useLayout();
   const editor = useSettingsEditor(form.id, setup.settings);
   const preview = <LivePreview definition={form.draft} settings={editor.settings} />;
 
@@ -30,7 +38,7 @@ export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
             style={[styles.saveError, { marginHorizontal: gutter }]}
           />
         )}
-        <ScreenContent style={isExpanded && styles.paneContent}>
+        <ScreenContent style={(isExpanded || isShort) && styles.paneContent}>
           {!isExpanded && <View style={styles.card}>{preview}</View>}
           <LookSection editor={editor} />
           <VisitorSection editor={editor} />
@@ -45,12 +53,12 @@ export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
         </ScreenContent>
       </View>
       {isExpanded && (
-        <View style={styles.previewPane}>
+        <SidePane>
           <ScreenContent style={[styles.paneContent, styles.previewContent]}>
             {preview}
             <LockTip />
           </ScreenContent>
-        </View>
+        </SidePane>
       )}
     </View>
   );
@@ -58,13 +66,7 @@ export function SetupContent({ setup }: { setup: KioskSetup }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  settingsPane: { flex: 10 },
-  previewPane: {
-    flex: 9,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.outlineVariant,
-    backgroundColor: colors.background,
-  },
+  settingsPane: { flex: 1.1 },
   paneContent: { paddingTop: spacing.md },
   previewContent: { gap: spacing.xl, paddingBottom: spacing.xs },
   card: {
@@ -72,6 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-
   saveError: { marginVertical: spacing.xs },
 }));
