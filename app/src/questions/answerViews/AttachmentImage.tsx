@@ -5,6 +5,8 @@ import { useAttachmentUri } from '../../storage/useAttachmentUri';
 import { createThemedStyles, lightColors, Notice, radii } from '../../ui';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
+const MAX_WIDTHS = { signature: 280, photo: 360 };
+
 interface AttachmentImageProps {
   kind: 'signature' | 'photo';
   attachmentPath: string;
@@ -18,18 +20,21 @@ export function AttachmentImage({ kind, attachmentPath }: AttachmentImageProps):
     return <Notice tone="error" title={`Couldn’t load this ${kind}`} actions={[retryAction]} />;
   }
   return (
-    <View style={[styles.frame, styles[kind]]}>
-      {uri !== undefined && kind === 'photo' && <PhotoThumbnail uri={uri} />}
-      {uri !== undefined && kind === 'signature' && (
-        <Image
-          accessible
-          role="img"
-          aria-label="Signature"
-          source={{ uri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
+    <View style={{ width: '100%', maxWidth: MAX_WIDTHS[kind] }}>
+      <View style={[styles.frame, styles[kind]]}>
+        {uri !== undefined && kind === 'photo' && <PhotoThumbnail uri={uri} />}
+        {uri !== undefined && kind === 'signature' && (
+          <Image
+            accessible
+            role="img"
+            aria-label="Signature"
+            source={{ uri }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -43,10 +48,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
   },
   // The stored PNG is dark ink on white in both themes.
-  signature: {
-    maxWidth: 224,
-    aspectRatio: SIGNATURE_ASPECT_RATIO,
-    backgroundColor: lightColors.surface,
-  },
-  photo: { maxWidth: 360, aspectRatio: 4 / 3, backgroundColor: colors.surfaceVariant },
+  signature: { aspectRatio: SIGNATURE_ASPECT_RATIO, backgroundColor: lightColors.surface },
+  photo: { aspectRatio: 4 / 3, backgroundColor: colors.surfaceVariant },
 }));
