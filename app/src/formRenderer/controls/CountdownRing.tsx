@@ -15,6 +15,7 @@ const RING = { cx: 50, cy: 50, r: 46, strokeWidth: 7.5, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const TICK_TIMING = { duration: 1_000, easing: Easing.linear };
 const FONT_SIZE_RATIO = 0.37;
+const LETTER_SPACING_RATIO = -0.04;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -28,6 +29,8 @@ interface CountdownRingProps {
 export function CountdownRing(props: CountdownRingProps): ReactNode {
   const { remainingSeconds, totalSeconds, size, color = 'accent' } = props;
   const { theme } = useRenderer();
+  const fontSize = size * FONT_SIZE_RATIO;
+  const letterSpacing = fontSize * LETTER_SPACING_RATIO;
   const fraction = useSharedValue(remainingSeconds / totalSeconds);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()),
@@ -55,7 +58,7 @@ export function CountdownRing(props: CountdownRingProps): ReactNode {
       </View>
       <Text
         allowFontScaling={false}
-        style={[styles.number, { color: theme.text, fontSize: size * FONT_SIZE_RATIO }]}
+        style={[styles.number, { color: theme.text, fontSize, letterSpacing }]}
       >
         {remainingSeconds}
       </Text>

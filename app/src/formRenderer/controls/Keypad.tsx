@@ -8,6 +8,10 @@ import { KioskIcon } from './KioskIcon';
 import { KioskText } from './KioskText';
 import { KioskTouchable } from './KioskTouchable';
 
+const CONTENT_COLORS = { standard: 'text', confirm: 'onAccent', locked: 'textMuted' } as const;
+
+type KeyVariant = keyof typeof CONTENT_COLORS;
+
 interface KeypadProps {
   onDigit(digit: string): void;
   onDelete(): void;
@@ -16,18 +20,25 @@ interface KeypadProps {
   confirmLabel?: string;
   /** Shows the keys as outlines and ignores presses. */
   isLocked?: boolean;
-  /** Two rows of six keys instead of four rows of three. */
-  isWide?: boolean;
+  /** More columns need less height. Defaults to a telephone's three. */
+  columnCount?: number;
 }
 
 /** A numeric keypad. Like a telephone's, it runs left to right in every language. */
 export function Keypad(props: KeypadProps): ReactNode {
   const { metrics, translate } = useRenderer();
   const { onDigit, onDelete, onConfirm, confirmLabel = translate('submit'), isLocked } = props;
+  const { columnCount = 3 } = props;
   const styles = useStyles();
-  const color = isLocked ? 'textMuted' : 'text';
 
-  function renderKey(label: string, onPress: () => void, icon?: IconName): ReactNode {
+  function renderKey(
+    label: string,
+    onPress: () => void,
+    icon?: IconName,
+    unlockedVariant: KeyVariant = 'standard',
+  ): ReactNode {
+    const variant = isLocked ? 'locked' : unlockedVariant;
+    const color = CONTENT_COLORS[variant];
     return (
       <KioskTouchable
         key={label}
@@ -35,7 +46,7 @@ export function Keypad(props: KeypadProps): ReactNode {
         hasHaptic
         disabled={isLocked}
         onPress={onPress}
-        style={[styles.key, !isLocked && styles.activeKey]}
+        style={[styles.key, styles[variant]]}
       >
         {icon === undefined ? (
           <KioskText variant="input" color={color}>
@@ -49,16 +60,18 @@ export function Keypad(props: KeypadProps): ReactNode {
   }
 
   const renderDigitKey = (digit: string): ReactNode => renderKey(digit, () => onDigit(digit));
-  const emptyCell = props.isWide ? null : <View />;
+  const emptyCell = columnCount === 3 ? <View /> : null;
   const deleteKey = renderKey(translate('delete'), onDelete, 'backspace-outline');
 
   return (
     <DirectionView direction="ltr" style={styles.keypad}>
-      <Grid columnCount={props.isWide ? 6 : 3} gap={metrics.gap}>
+      <Grid columnCount={columnCount} gap={metrics.gap}>
         {[...'123456789'].map(renderDigitKey)}
         {onConfirm === undefined ? emptyCell : deleteKey}
         {renderDigitKey('0')}
-        {onConfirm === undefined ? deleteKey : renderKey(confirmLabel, onConfirm, 'check')}
+        {onConfirm === undefined
+          ? deleteKey
+          : renderKey(confirmLabel, onConfirm, 'check', 'confirm')}
       </Grid>
     </DirectionView>
   );
@@ -74,5 +87,7 @@ const useStyles = createRendererStyles(({ theme, metrics }) => ({
     borderColor: theme.track,
     borderRadius: metrics.radius,
   },
-  activeKey: { backgroundColor: theme.track },
+  standard: { backgroundColor: theme.track },
+  confirm: { borderColor: theme.accent, backgroundColor: theme.accent },
+  locked: { backgroundColor: 'transparent' },
 }));

@@ -9,6 +9,7 @@ import { useFieldBoxStyles } from '../controls/useFieldBoxStyles';
 import { createRendererStyles, useRenderer } from '../RendererContext';
 
 const CHECK_SIZE = 20;
+const COMPACT_COLUMN_COUNT = 3;
 
 interface LanguagePickerProps {
   languages: LanguageCode[];
@@ -17,9 +18,11 @@ interface LanguagePickerProps {
 
 /** The order of the chips is the same in every language, so that a selection does not mirror it. */
 export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): ReactNode {
-  const { language: selectedLanguage, translate } = useRenderer();
+  const { language: selectedLanguage, layout, translate } = useRenderer();
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
+  // Two columns avoid a last row with a single chip.
+  const hasTwoColumns = layout.isCompact && languages.length === COMPACT_COLUMN_COUNT + 1;
   return (
     <DirectionView
       direction="ltr"
@@ -38,7 +41,11 @@ export function LanguagePicker({ languages, onSelect }: LanguagePickerProps): Re
             accessibilityLanguage={language}
             hasHaptic
             onPress={() => onSelect(language)}
-            style={[styles.chip, isSelected && [styles.selectedChip, boxStyles.focused]]}
+            style={[
+              styles.chip,
+              hasTwoColumns && styles.halfWidthChip,
+              isSelected && [styles.selectedChip, boxStyles.focused],
+            ]}
           >
             {isSelected && <KioskIcon name="check" color="accent" size={CHECK_SIZE} />}
             <KioskText variant="caption">{LANGUAGES[language].nativeName}</KioskText>
@@ -71,6 +78,7 @@ const useStyles = createRendererStyles(({ theme, metrics, layout, direction, isT
       borderColor: theme.border,
       borderRadius: radii.pill,
     },
+    halfWidthChip: { flexBasis: '40%' },
     // The check takes its width from the padding, so that a selection moves no other chip.
     selectedChip: {
       paddingHorizontal: padding - (CHECK_SIZE + spacing.xxs) / 2,

@@ -96,5 +96,9 @@ const useStyles = createRendererStyles(({ insets, layout, isTablet, isLandscape 
     paddingEnd: isTablet ? spacing.section : spacing.xl,
   },
   introduction: { gap: isTablet ? spacing.lg : spacing.sm },
-  startButton: { alignSelf: isTablet ? 'flex-start' : 'stretch', marginTop: spacing.sm },
+  startButton: {
+    minWidth: 240,
+    alignSelf: layout.isCompact ? 'stretch' : 'flex-start',
+    marginTop: layout.isShort ? 0 : spacing.sm,
+  },
 }));

@@ -54,10 +54,10 @@ export function PinPrompt({ settings, formTitle, ...entryOptions }: PinPromptPro
     <View style={styles.actions}>
       <KioskButton
         label="Back to the form"
+        variant={entry.isLocked ? 'filled' : 'outlined'}
         leadingIcon="arrow-left"
         onPress={entryOptions.onClose}
       />
-
       <KioskButton
         label={isPinSelected ? 'Forgot the PIN?' : 'Use the PIN'}
         variant="text"

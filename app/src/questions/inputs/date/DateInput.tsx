@@ -6,16 +6,22 @@ import { KioskText } from '../../../formRenderer/controls/KioskText';
 import { KioskTouchable } from '../../../formRenderer/controls/KioskTouchable';
 import { useFieldBoxStyles } from '../../../formRenderer/controls/useFieldBoxStyles';
 import { listDateParts } from '../../../formRenderer/i18n/dateFormats';
-import { createRendererStyles, useRenderer } from '../../../formRenderer/RendererContext';
+import {
+  createRendererStyles,
+  useRenderer,
+  type Renderer,
+} from '../../../formRenderer/RendererContext';
 import { spacing } from '../../../ui';
 import type { InputProps } from '../InputProps';
 import { appendDigit, deleteDigit, getFirstIncompleteIndex, type DateEntry } from './dateEntry';
 
 const NO_DIGITS = { day: '', month: '', year: '' };
+const MIN_HEIGHT_FOR_FOUR_KEY_ROWS = 650;
 
 /** Three fields and a keypad. In staff mode the keypad shows only while a field is active. */
 export function DateInput({ question, input, error, onChange }: InputProps): ReactNode {
-  const { locale, layout, isLandscape, isTablet, isStaffMode, translate } = useRenderer();
+  const renderer = useRenderer();
+  const { locale, isLandscape, isTablet, isStaffMode, translate } = renderer;
   const boxStyles = useFieldBoxStyles();
   const styles = useStyles();
   const parts = useMemo(() => listDateParts(locale), [locale]);
@@ -68,7 +74,7 @@ export function DateInput({ question, input, error, onChange }: InputProps): Rea
       {(!isStaffMode || activeIndex < parts.length) && (
         <View style={hasTwoPanes && styles.keypadPane}>
           <Keypad
-            isWide={layout.isShort && !layout.isCompact}
+            columnCount={getKeypadColumnCount(renderer)}
             onDigit={(digit) => updateEntry(appendDigit(entry, digit))}
             onDelete={() => updateEntry(deleteDigit(entry))}
           />
@@ -78,8 +84,15 @@ export function DateInput({ question, input, error, onChange }: InputProps): Rea
   );
 }
 
-const useStyles = createRendererStyles(({ theme, metrics, layout }) => ({
-  stack: { gap: layout.isShort ? metrics.gap : metrics.padding },
+function getKeypadColumnCount({ viewport, layout, isTablet }: Renderer): number {
+  if (isTablet || viewport.height >= MIN_HEIGHT_FOR_FOUR_KEY_ROWS) {
+    return 3;
+  }
+  return layout.isCompact ? 4 : 6;
+}
+
+const useStyles = createRendererStyles(({ theme, metrics, viewport }) => ({
+  stack: { gap: viewport.height < MIN_HEIGHT_FOR_FOUR_KEY_ROWS ? metrics.gap : metrics.padding },
   panes: {
     flexDirection: 'row',
     alignItems: 'flex-start',
