@@ -34,7 +34,7 @@ test('sample responses', async ({ page }) => {
   await responses.selectOption('Dates', 'Choose dates…');
   await captureScene(page, 'responses-dates');
 
-  await responses.tapControl('Close');
+  await responses.tapControl('Cancel');
   await responses.openResponse('Complete');
   await captureScene(page, 'responses-detail');
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { getCurrentDate } from '../services/Clock';
 import { useServices } from '../services/useServices';
-import { Button, DateField, Select, Sheet, type SelectOption } from '../ui';
+import { DateField, Dialog, Select, type SelectOption } from '../ui';
 import { formatDateRange, type DateRange } from './formatDateRange';
 
 const PRESET_DAY_COUNTS = [7, 14, 30, 90];
@@ -17,7 +17,7 @@ interface DateRangeSelectProps {
 
 export function DateRangeSelect({ range, onChange, style }: DateRangeSelectProps): ReactNode {
   const { clock } = useServices();
-  // The sheet is visible while `draftRange` is defined.
+  // The dialog is visible while `draftRange` is defined.
   const [draftRange, setDraftRange] = useState<DateRange>();
   const presets = listPresets(getCurrentDate(clock));
   const selectedPreset = presets.find(
@@ -26,8 +26,12 @@ export function DateRangeSelect({ range, onChange, style }: DateRangeSelectProps
   const { startDate, endDate } = draftRange ?? {};
   const isReversed = startDate !== undefined && endDate !== undefined && startDate > endDate;
 
-  function applyDraftRange(): void {
+  function closeDialog(): void {
     setDraftRange(undefined);
+  }
+
+  function applyDraftRange(): void {
+    closeDialog();
     onChange({ startDate, endDate });
   }
 
@@ -42,19 +46,14 @@ export function DateRangeSelect({ range, onChange, style }: DateRangeSelectProps
         onChange={(value) => (value === 'custom' ? setDraftRange(range) : onChange(value))}
         style={style}
       />
-      <Sheet
+      <Dialog
         title="Choose dates"
         isVisible={draftRange !== undefined}
-        onDismiss={() => setDraftRange(undefined)}
-        footer={
-          <Button
-            label="Apply"
-            variant="filled"
-            shouldGrow
-            isDisabled={isReversed}
-            onPress={applyDraftRange}
-          />
-        }
+        onDismiss={closeDialog}
+        actions={[
+          { label: 'Cancel', onPress: closeDialog },
+          { label: 'Apply', variant: 'filled', isDisabled: isReversed, onPress: applyDraftRange },
+        ]}
       >
         <DateField
           label="From"
@@ -68,7 +67,7 @@ export function DateRangeSelect({ range, onChange, style }: DateRangeSelectProps
           help="Both days are included."
           error={isReversed ? 'Choose a day on or after the first one.' : undefined}
         />
-      </Sheet>
+      </Dialog>
     </>
   );
 }

@@ -49,7 +49,13 @@ export function TotalsBand({ totals, children }: TotalsBandProps): ReactNode {
           </View>
         </View>
       ) : (
-        <View style={[styles.band, { paddingHorizontal: gutter, columnGap: gutter }]}>
+        <View
+          style={[
+            styles.band,
+            isShort && styles.shortBand,
+            { paddingHorizontal: gutter, columnGap: gutter },
+          ]}
+        >
           {counts.map(({ label, value }) => (
             <Fragment key={label}>
               <Total
@@ -109,6 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: -1,
   },
   compactBand: { padding: spacing.lg, paddingVertical: spacing.lg, columnGap: spacing.md },
+  shortBand: { paddingVertical: spacing.xs },
   compactCounts: { gap: 6 },
   divider: { width: 1, alignSelf: 'stretch', backgroundColor: colors.outlineVariant },
   growing: { flexGrow: 1 },

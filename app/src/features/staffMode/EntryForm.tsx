@@ -2,7 +2,7 @@ import { evaluateQuestions, getDisplayTitle } from '@form-kiosk/domain';
 import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSnapshot } from 'valtio';
 import { LeaveGuard } from '../../navigation/LeaveGuard';
@@ -16,6 +16,8 @@ import {
   MenuButton,
   Notice,
   ProgressBar,
+  spacing,
+  useLayout,
   useSnackbar,
   type MenuItem,
 } from '../../ui';
@@ -23,7 +25,7 @@ import { DiscardEntryDialog } from './DiscardEntryDialog';
 import { listSections, measureProgress } from './entryProgress';
 import { QuestionList } from './QuestionList';
 import type { EntryRecord } from './StaffEntry';
-import { StaffRendererProvider } from './StaffRendererProvider';
+import { MAX_COLUMN_WIDTH, StaffRendererProvider } from './StaffRendererProvider';
 import { UnfinishedEntriesNotice } from './UnfinishedEntriesNotice';
 import { useQuestionScroll } from './useQuestionScroll';
 import { useStaffEntry } from './useStaffEntry';
@@ -32,6 +34,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
   const { id: responseId, formId } = record.pendingResponse;
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
+  const { isShort } = useLayout();
   const entry = useStaffEntry(record);
   const scroll = useQuestionScroll();
   const { definition, inputs, locale } = useSnapshot(entry.session.state, { sync: true });
@@ -101,20 +104,24 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
         </QuestionList>
       </StaffRendererProvider>
       {(hasSaveFailed || submission.isError) && (
-        <Notice
-          tone="error"
-          title={
-            submission.isError ? 'Couldn’t submit this entry' : 'Couldn’t save your latest changes'
-          }
-          message="Your answers are still here. Check that the device has free storage."
-          actions={[
-            {
-              label: 'Try again',
-              onPress: submission.isError ? submitEntry : () => void entry.saveChanges(),
-            },
-          ]}
-          style={styles.failureNotice}
-        />
+        <View style={styles.failureBar}>
+          <Notice
+            tone="error"
+            title={
+              submission.isError
+                ? 'Couldn’t submit this entry'
+                : 'Couldn’t save your latest changes'
+            }
+            message="Your answers are still here. Check that the device has free storage."
+            actions={[
+              {
+                label: 'Try again',
+                onPress: submission.isError ? submitEntry : () => void entry.saveChanges(),
+              },
+            ]}
+            style={styles.failureNotice}
+          />
+        </View>
       )}
       {!isKeyboardOpen && (
         <ActionBar>
@@ -122,6 +129,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
             variant="filled"
             label="Submit"
             icon="check"
+            isProminent={!isShort}
             shouldGrow
             isBusy={submission.isPending}
             onPress={submitEntry}
@@ -144,4 +152,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ failureNotice: { borderRadius: 0 } });
+const styles = StyleSheet.create({
+  failureBar: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  failureNotice: { width: '100%', maxWidth: MAX_COLUMN_WIDTH },
+});
