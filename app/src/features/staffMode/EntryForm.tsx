@@ -17,7 +17,6 @@ import {
   Notice,
   ProgressBar,
   spacing,
-  useLayout,
   useSnackbar,
   type MenuItem,
 } from '../../ui';
@@ -34,7 +33,6 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
   const { id: responseId, formId } = record.pendingResponse;
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
-  const { isShort } = useLayout();
   const entry = useStaffEntry(record);
   const scroll = useQuestionScroll();
   const { definition, inputs, locale } = useSnapshot(entry.session.state, { sync: true });
@@ -129,7 +127,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
             variant="filled"
             label="Submit"
             icon="check"
-            isProminent={!isShort}
+            isProminent
             shouldGrow
             isBusy={submission.isPending}
             onPress={submitEntry}

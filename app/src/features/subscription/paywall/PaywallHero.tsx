@@ -26,8 +26,16 @@ const PANE_TILES: TileRows = [
   ],
 ];
 
+const TEXT_VARIANTS = {
+  pane: { title: 'displayMedium', message: 'bodyLarge' },
+  banner: { title: 'headlineMedium', message: 'bodyMedium' },
+  smallBanner: { title: 'headlineSmall', message: 'bodySmall' },
+} as const;
+
 export function PaywallHero(): ReactNode {
-  const { isCompact, isExpanded } = useLayout();
+  const { isCompact, isExpanded, isSmallPhone, isShort } = useLayout();
+  const bannerVariants = isSmallPhone || isShort ? TEXT_VARIANTS.smallBanner : TEXT_VARIANTS.banner;
+  const variants = isExpanded ? TEXT_VARIANTS.pane : bannerVariants;
   return (
     <View style={[styles.hero, isExpanded ? styles.pane : styles.banner]}>
       <View style={isExpanded ? styles.paneTexts : styles.bannerTexts}>
@@ -41,14 +49,10 @@ export function PaywallHero(): ReactNode {
             </Text>
           </View>
         </View>
-        <Text
-          variant={isExpanded ? 'displayMedium' : 'headlineMedium'}
-          headingLevel={1}
-          style={styles.text}
-        >
+        <Text variant={variants.title} headingLevel={1} style={styles.text}>
           Put your form on the front desk.
         </Text>
-        <Text variant={isExpanded ? 'bodyLarge' : 'bodyMedium'} style={styles.text}>
+        <Text variant={variants.message} style={styles.text}>
           Building and publishing forms is free.{'\n'}Pro lets people fill them in.
         </Text>
       </View>

@@ -7,6 +7,7 @@ import {
   spacing,
   Text,
   Tiles,
+  useLayout,
   type TileRows,
 } from '../../../ui';
 
@@ -25,6 +26,8 @@ const BANNER_TILES: TileRows = [
 
 export function SubscriptionBanner({ statusText }: { statusText: string }): ReactNode {
   const styles = useStyles();
+  const { isSmallPhone } = useLayout();
+  const tileRows = isSmallPhone ? BANNER_TILES.map((row) => row.slice(0, 1)) : BANNER_TILES;
   return (
     <View style={styles.banner}>
       <View style={styles.texts}>
@@ -35,7 +38,7 @@ export function SubscriptionBanner({ statusText }: { statusText: string }): Reac
           {statusText}
         </Text>
       </View>
-      <Tiles rows={BANNER_TILES} tileSize={44} />
+      <Tiles rows={tileRows} tileSize={44} />
     </View>
   );
 }
