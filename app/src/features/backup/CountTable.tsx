@@ -19,7 +19,8 @@ export function CountTable({ columns }: { columns: CountColumn[] }): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${formatNumber(count)}`}
-          style={styles.column}
+          // Equal minimum widths make the columns equal unless a number needs more room.
+          style={[styles.column, { minWidth: `${98 / columns.length}%` }]}
         >
           <Text variant="bodySmall" color="onSurfaceVariant">
             {label}

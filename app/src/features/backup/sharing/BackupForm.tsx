@@ -38,7 +38,7 @@ export function BackupForm({ allForms, initialFormId }: BackupFormProps): ReactN
   const selectedForm = allForms.find(({ id }) => id === formId);
   const forms = selectedForm === undefined ? allForms : [selectedForm];
   const responseCount = sumBy(forms, (form) => form.responseCount);
-  const fileName = buildBackupFileName(selectedForm?.title ?? 'All forms', deviceName, today);
+  const fileName = buildBackupFileName(selectedForm?.title ?? '', deviceName, today);
   const { passphrase } = protection;
 
   function startBackup(): void {
@@ -85,7 +85,7 @@ export function BackupForm({ allForms, initialFormId }: BackupFormProps): ReactN
       <ConfirmDialog
         isVisible={isDialogVisible}
         title="Have you saved the passphrase?"
-        message="Keep it away from this device. Without it, nobody can open this backup."
+        message="Keep it somewhere other than this device. Without it, nobody can open this backup."
         confirmLabel="I’ve saved it"
         onConfirm={startBackup}
         onDismiss={() => setIsDialogVisible(false)}
