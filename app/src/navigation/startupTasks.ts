@@ -3,7 +3,8 @@ import { purgeExpiredDrafts } from '../features/drafting/recent/purgeExpiredDraf
 import { closeKioskWithoutPin, recoverKioskResponses } from '../features/kiosk/restartRecovery';
 import type { AppServices } from '../services/AppServices';
 import { deleteOrphanedAttachments } from '../storage/attachments';
-import { purgeDeletedData } from '../storage/purgeDeletedData';
+import { truncateWriteAheadLog } from '../storage/purgeDeletedData';
+import { clearTemporaryDirectory } from '../storage/temporaryFiles';
 
 /** The tasks run in this order before the first screen appears. */
 export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
@@ -12,5 +13,6 @@ export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   purgeExpiredDrafts,
   runRetention,
   deleteOrphanedAttachments,
-  (services) => purgeDeletedData(services, []),
+  ({ database }) => truncateWriteAheadLog(database),
+  ({ files }) => clearTemporaryDirectory(files),
 ];
