@@ -67,7 +67,8 @@ export function TotalsBand({ totals, children }: TotalsBandProps): ReactNode {
             </Fragment>
           ))}
           <Total {...rate} style={styles.growing} />
-          {isExpanded && children}
+          {/* Without a column around them, Yoga would stretch the filters to a whole line. */}
+          {isExpanded && <View>{children}</View>}
         </View>
       )}
     </>

@@ -95,7 +95,8 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
           actions={
             <>
               <ResponseStepper {...adjacent} variant="plain" onSelect={showResponse} />
-              {!isCompact && actions}
+              {/* Without a column around them, Yoga would stretch the actions over Back. */}
+              {!isCompact && <View>{actions}</View>}
             </>
           }
         />

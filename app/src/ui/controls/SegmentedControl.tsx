@@ -28,42 +28,41 @@ export function SegmentedControl<TValue>(props: SegmentedControlProps<TValue>): 
   // On a short screen, a tab list shares the app bar with the title and the actions.
   const isDense = isCompact || (isShort && isTabList);
   return (
-    <View
-      role={isTabList ? 'tablist' : 'radiogroup'}
-      aria-label={label}
-      style={[styles.track, style]}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role={role}
-            label={option.label}
-            aria-selected={isTabList ? isSelected : undefined}
-            aria-checked={isTabList ? undefined : isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
-          >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text
-                variant="labelLarge"
-                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={[
-                  styles.label,
-                  isSmallPhone && styles.smallLabel,
-                  !isDense && styles.wideLabel,
-                ]}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+    // Directly inside a row, Yoga would stretch the track to that row's whole width.
+    <View style={style}>
+      <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role={role}
+              label={option.label}
+              aria-selected={isTabList ? isSelected : undefined}
+              aria-checked={isTabList ? undefined : isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+                <Text
+                  variant="labelLarge"
+                  color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={[
+                    styles.label,
+                    isSmallPhone && styles.smallLabel,
+                    !isDense && styles.wideLabel,
+                  ]}
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
