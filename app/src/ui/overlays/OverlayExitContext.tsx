@@ -1,25 +1,28 @@
+import { delay } from 'es-toolkit';
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useRequiredContext } from '../../useRequiredContext';
-import { motion } from '../theme/tokens';
 
-/** The exit animation, plus time for the native view controller to be dismissed. */
-const EXIT_TIMEOUT_MILLISECONDS = motion.exitMilliseconds + 50;
+/** The time that UIKit needs to dismiss the view controller of an unmounted modal. */
+const NATIVE_DISMISSAL_MILLISECONDS = 50;
 
 /** iOS cannot present a modal, a share sheet or a picker from a modal that is closing. */
 interface OverlayExitTracker {
-  recordExitStart(): void;
+  /** `unmounting` resolves when the closing overlay's modal has been unmounted. */
+  trackExit(unmounting: Promise<void>): void;
   waitForOverlayExit(): Promise<void>;
 }
 
 const OverlayExitContext = createContext<OverlayExitTracker | undefined>(undefined);
 
 function createExitTracker(): OverlayExitTracker {
-  let latestExit = Promise.resolve();
+  let pendingExits = Promise.resolve();
   return {
-    recordExitStart() {
-      latestExit = new Promise((resolve) => setTimeout(resolve, EXIT_TIMEOUT_MILLISECONDS));
+    trackExit(unmounting) {
+      pendingExits = Promise.all([pendingExits, unmounting]).then(() =>
+        delay(NATIVE_DISMISSAL_MILLISECONDS),
+      );
     },
-    waitForOverlayExit: () => latestExit,
+    waitForOverlayExit: () => pendingExits,
   };
 }
 

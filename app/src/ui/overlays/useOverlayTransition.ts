@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import {
   ReduceMotion,
@@ -17,7 +18,7 @@ interface OverlayTransition {
 }
 
 export function useOverlayTransition(isVisible: boolean): OverlayTransition {
-  const { recordExitStart, waitForOverlayExit } = useOverlayExit();
+  const { trackExit, waitForOverlayExit } = useOverlayExit();
   const isMotionReduced = useReducedMotion();
   const [isMounted, setIsMounted] = useState(false);
   const progress = useSharedValue(0);
@@ -27,10 +28,15 @@ export function useOverlayTransition(isVisible: boolean): OverlayTransition {
     if (isVisible || !isMounted) {
       return undefined;
     }
-    recordExitStart();
+    // A second timer would not do: on a busy thread both fire together, and share one commit.
+    let finishExit = noop;
+    trackExit(new Promise((resolve) => (finishExit = resolve)));
     const timeout = setTimeout(() => setIsMounted(false), motion.exitMilliseconds);
-    return () => clearTimeout(timeout);
-  }, [isVisible, isMounted, recordExitStart]);
+    return () => {
+      clearTimeout(timeout);
+      finishExit();
+    };
+  }, [isVisible, isMounted, trackExit]);
 
   useEffect(() => {
     if (isVisible) {
