@@ -30,8 +30,10 @@ export async function renderFormFlow(questionFields, options = {}) {
   });
   const formIds = await seedForm(services, { definition });
 
+  let session;
+
   function Host() {
-    const session = useAnswerSession(definition, settings);
+    session = useAnswerSession(definition, settings);
     const { language } = useSnapshot(session.state);
     return (
       <RendererProvider theme={KIOSK_THEMES.pine} textSize="large" language={language}>
@@ -65,6 +67,7 @@ export async function renderFormFlow(questionFields, options = {}) {
 
   return {
     services,
+    session,
     /** Presses `submitLabel`, waits for `thankYouText` and returns the stored answers. */
     async submitAnswers(submitLabel = 'Submit', thankYouText = 'Thank you!') {
       await pressControl(submitLabel);

@@ -30,6 +30,7 @@ export function FormFlow(props: FormFlowProps): ReactNode {
     (): FormHost => ({
       isInteractive: true,
       onActivity,
+      onInputPending: (operation) => void session.trackPendingInput(operation),
       onPhotoDiscard(attachmentPath) {
         if (!session.hasPhoto(attachmentPath)) {
           onPhotoDiscard(attachmentPath);

@@ -7,6 +7,8 @@ export interface FormHost {
   onActivity(): void;
   /** Deletes the file at `attachmentPath`, unless an input refers to it. */
   onPhotoDiscard(attachmentPath: string): void;
+  /** Keeps the respondent on the page until `operation`, which produces an input, has ended. */
+  onInputPending(operation: Promise<void>): void;
   /** Whether a page takes focus and makes room for the keyboard. */
   isInteractive: boolean;
 }
@@ -15,5 +17,6 @@ export interface FormHost {
 export const FormHostContext = createContext<FormHost>({
   onActivity: noop,
   onPhotoDiscard: noop,
+  onInputPending: noop,
   isInteractive: false,
 });

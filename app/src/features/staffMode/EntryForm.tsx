@@ -35,7 +35,9 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
   const showSnackbar = useSnackbar();
   const entry = useStaffEntry(record);
   const scroll = useQuestionScroll();
-  const { definition, inputs, locale } = useSnapshot(entry.session.state, { sync: true });
+  const { definition, inputs, locale, pendingInputCount } = useSnapshot(entry.session.state, {
+    sync: true,
+  });
   const { savedInputs, hasSaveFailed } = useSnapshot(entry.state, { sync: true });
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
@@ -129,7 +131,7 @@ export function EntryForm({ record }: { record: EntryRecord }): ReactNode {
             icon="check"
             isProminent
             shouldGrow
-            isBusy={submission.isPending}
+            isBusy={submission.isPending || pendingInputCount > 0}
             onPress={submitEntry}
           />
         </ActionBar>

@@ -34,6 +34,7 @@ export function StaffRendererProvider({
     (): FormHost => ({
       isInteractive: true,
       onActivity: noop,
+      onInputPending: (operation) => void entry.session.trackPendingInput(operation),
       onPhotoDiscard: (attachmentPath) => void entry.deletePhoto(attachmentPath),
     }),
     [entry],

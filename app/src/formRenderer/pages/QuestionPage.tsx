@@ -111,7 +111,7 @@ export function QuestionPage({ session, settings, onSubmit }: QuestionPageProps)
           <QuestionFooter
             action={hasSubmitFailed ? 'retry' : forwardAction}
             canGoBack={session.canGoBack()}
-            isBusy={state.submitStatus === 'pending'}
+            isBusy={state.submitStatus === 'pending' || state.pendingInputCount > 0}
             isDisabled={repeatTapGuard.isActive}
             onBack={() => session.goBack()}
             onNext={goNext}

@@ -43,6 +43,8 @@ interface AnswerSessionState {
   /** How the respondent reached the current page. It is `none` on the first page. */
   lastMove: 'none' | 'forward' | 'backward';
   submitStatus: 'idle' | 'pending' | 'failed';
+  /** The number of photos that are being captured. Leaving the page would discard them. */
+  pendingInputCount: number;
 }
 
 type PendingFields = Pick<PendingResponse, 'language' | 'locale' | 'currentQuestionId' | 'inputs'>;
@@ -104,6 +106,16 @@ export class AnswerSession {
     }
     if (this.conditionSourceIds.has(questionId)) {
       this.updateVisibleQuestions();
+    }
+  }
+
+  /** `operation` must not reject. After a reset, its end no longer changes the state. */
+  async trackPendingInput(operation: Promise<void>): Promise<void> {
+    const { respondentIndex } = this.state;
+    this.state.pendingInputCount += 1;
+    await operation;
+    if (this.state.respondentIndex === respondentIndex) {
+      this.state.pendingInputCount -= 1;
     }
   }
 
@@ -224,5 +236,6 @@ function createInitialState(
     currentQuestionId: visibleQuestions[0]?.id ?? null,
     lastMove: 'none',
     submitStatus: 'idle',
+    pendingInputCount: 0,
   };
 }

@@ -11,16 +11,27 @@ async function renderPhotoQuestion({ cameraState = 'granted', required = true } 
     files,
     camera: createFakeCamera(files, cameraState),
   });
-  const { submitAnswers } = await renderFormFlow([{ type: 'photo', required }], { services });
+  const flow = await renderFormFlow([{ type: 'photo', required }], { services });
   const listStoredPaths = async () =>
     (await files.listDirectory('/data/attachments')).map(({ name }) => `attachments/${name}`);
-  return { services, files, submitAnswers, listStoredPaths };
+  return { ...flow, files, listStoredPaths };
 }
 
 async function takePhoto(openLabel = 'Open camera') {
   await pressControl(openLabel);
   await pressControl('Take photo');
   await screen.findByLabelText('Your photo');
+}
+
+/** Starts a capture that does not end until the returned function is called. */
+async function startSlowCapture(files) {
+  const { readFile } = files;
+  let resumeCapture;
+  const pause = new Promise((resolve) => (resumeCapture = resolve));
+  files.readFile = (...parameters) => pause.then(() => readFile(...parameters));
+  await pressControl('Open camera');
+  await pressControl('Take photo');
+  return resumeCapture;
 }
 
 test('a retaken photo replaces the first file', async () => {
@@ -86,16 +97,18 @@ test.each([
   },
 );
 
+test('Submit is busy during a capture', async () => {
+  const { files } = await renderPhotoQuestion({ required: false });
+
+  await startSlowCapture(files);
+
+  expect(await screen.findByRole('button', { name: 'Submit', busy: true })).toBeDisabled();
+});
+
 test('a capture that ends after a reset does not reach the next respondent', async () => {
-  const { files, submitAnswers, listStoredPaths } = await renderPhotoQuestion({ required: false });
-  const { readFile } = files;
-  let resumeCapture;
-  const pause = new Promise((resolve) => (resumeCapture = resolve));
-  files.readFile = (...parameters) => pause.then(() => readFile(...parameters));
-  await pressControl('Open camera');
-  await pressControl('Take photo');
-  await submitAnswers();
-  await pressControl('Next person');
+  const { files, session, listStoredPaths } = await renderPhotoQuestion({ required: false });
+  const resumeCapture = await startSlowCapture(files);
+  session.reset();
   await screen.findByText('Open camera');
 
   resumeCapture();

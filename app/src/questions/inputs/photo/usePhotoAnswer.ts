@@ -27,7 +27,7 @@ interface PhotoAnswer {
 
 export function usePhotoAnswer({ input, onChange }: InputProps): PhotoAnswer {
   const services = useServices();
-  const { onPhotoDiscard } = useContext(FormHostContext);
+  const { onPhotoDiscard, onInputPending } = useContext(FormHostContext);
   const [problem, setProblem] = useState<PhotoProblem>();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
@@ -80,9 +80,9 @@ export function usePhotoAnswer({ input, onChange }: InputProps): PhotoAnswer {
     }
   }
 
-  function trackOperation(operation: Promise<void>): void {
+  function trackOperation(operation: Promise<void>): Promise<void> {
     setIsBusy(true);
-    void operation
+    return operation
       .catch((error: unknown) => {
         logError('Adding a photo failed', error);
         reportProblem('photoFailed');
@@ -95,9 +95,9 @@ export function usePhotoAnswer({ input, onChange }: InputProps): PhotoAnswer {
     problem,
     isCameraOpen,
     isBusy,
-    openCamera: () => trackOperation(requestCamera()),
+    openCamera: () => void trackOperation(requestCamera()),
     closeCamera: () => setIsCameraOpen(false),
-    addPhoto: (getSourcePath) => trackOperation(getSourcePath().then(importPhoto)),
+    addPhoto: (getSourcePath) => onInputPending(trackOperation(getSourcePath().then(importPhoto))),
     removePhoto: () => replacePhoto(null),
     reportProblem,
   };
