@@ -23,6 +23,9 @@ Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
 Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'formatRange');
 Reflect.deleteProperty(Array, 'fromAsync');
 
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   // Real queries settle outside `act`, as on a device. Tests wait for results with `findBy`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -35,5 +38,7 @@ afterEach(() => {
   jest.mocked(console.error).mockRestore();
   jest.mocked(console.warn).mockRestore();
   jest.useRealTimers();
+  // The presets' mocks would retain the arguments of every call.
+  jest.clearAllMocks();
   expect(errors).toEqual([]);
 });
