@@ -36,11 +36,5 @@ async function rebuildSmallDatabase(database: Queryable): Promise<void> {
   if (row === undefined || row[0] > MAX_REBUILD_BYTE_COUNT) {
     return;
   }
-  // Otherwise SQLite needs a writable system temporary directory for its copy.
-  await database.run(sql`pragma temp_store = MEMORY`);
-  try {
-    await database.run(sql`vacuum`);
-  } finally {
-    await database.run(sql`pragma temp_store = DEFAULT`);
-  }
+  await database.run(sql`vacuum`);
 }
