@@ -17,7 +17,7 @@ import {
 import { mapAttachmentPaths } from './mapAttachmentPaths';
 import { countResponsePages, type RestorePlan } from './planRestore';
 import { readResponsePage } from './readResponsePage';
-import { createProgressCounter } from './taskProgress';
+import { createProgressCounter } from '../../../queries/taskProgress';
 
 type RestoreServices = Pick<AppServices, 'database' | 'files' | 'generateId'>;
 type RestoreJob = RestoreServices & RestorePlan & Pick<TaskControl, 'signal'>;

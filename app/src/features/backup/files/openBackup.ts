@@ -4,7 +4,7 @@ import type { AppServices } from '../../../services/AppServices';
 import type { ExtractionOutcome } from '../../../services/Archiver';
 import type { FileSystem } from '../../../services/FileSystem';
 import { planRestore, type RestorePlan, type RestoreRefusal } from './planRestore';
-import { createStepControl } from './taskProgress';
+import { createStepControl } from '../../../queries/taskProgress';
 
 export interface OpenRequest {
   /** A private copy in the temporary directory. */

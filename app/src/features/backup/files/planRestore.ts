@@ -17,7 +17,7 @@ import type { AppServices } from '../../../services/AppServices';
 import type { FileSystem } from '../../../services/FileSystem';
 import { ATTACHMENT_DIRECTORY } from '../../../storage/attachments';
 import { readResponsePage } from './readResponsePage';
-import { createProgressCounter } from './taskProgress';
+import { createProgressCounter } from '../../../queries/taskProgress';
 
 interface ResponseCounts {
   responseCount: number;

@@ -5,7 +5,7 @@ import type { TaskControl } from '../../../queries/useCancellableTask';
 import type { AppServices } from '../../../services/AppServices';
 import type { SharedFile, ShareOutcome } from '../../../services/system';
 import { shareTemporaryFile } from '../../../storage/shareTemporaryFile';
-import { createStepControl } from './taskProgress';
+import { createStepControl } from '../../../queries/taskProgress';
 import { writeBackupDirectory, type BackupSelection } from './writeBackupDirectory';
 
 /** Leaves room in the file name for the device name, which tells several devices' backups apart. */

@@ -13,7 +13,7 @@ import type { TaskControl } from '../../../queries/useCancellableTask';
 import type { AppServices } from '../../../services/AppServices';
 import { ATTACHMENT_DIRECTORY, resolveDataPath } from '../../../storage/attachments';
 import { mapAttachmentPaths } from './mapAttachmentPaths';
-import { createProgressCounter } from './taskProgress';
+import { createProgressCounter } from '../../../queries/taskProgress';
 
 export interface BackupSelection {
   kind: BackupManifest['kind'];

@@ -1,6 +1,7 @@
 import { buildAttachmentName } from '@form-kiosk/domain';
 import { groupBy } from 'es-toolkit';
 import { listExportAttachments } from '../../../database/exportRecords';
+import { createStepControl } from '../../../queries/taskProgress';
 import { resolveDataPath } from '../../../storage/attachments';
 import type { ExportJob } from './ExportJob';
 import { forEachRecordPage } from './forEachRecordPage';
@@ -8,26 +9,23 @@ import { writeCsv } from './writeCsv';
 
 /** Writes an archive of the CSV and an `images` directory with the signatures and photos. */
 export async function writeZip(job: ExportJob): Promise<void> {
-  const { services, plan, outputPath, signal } = job;
+  const { services, plan, outputPath } = job;
   const stagingDirectory = outputPath.replace(/\.zip$/, '');
   const csvPath = `${stagingDirectory}/${plan.fileName.replace(/\.zip$/, '.csv')}`;
-  const scaleProgress = (start: number, end: number) => (fraction: number) =>
-    job.onProgress(start + fraction * (end - start));
 
   await services.files.createDirectory(stagingDirectory);
-  await writeCsv({ ...job, outputPath: csvPath, onProgress: scaleProgress(0, 0.2) });
+  await writeCsv({ ...job, outputPath: csvPath, ...createStepControl(job, 0, 0.2) });
   if (plan.attachmentCount > 0) {
     await copyAttachments({
       ...job,
       outputPath: `${stagingDirectory}/images`,
-      onProgress: scaleProgress(0.2, 0.6),
+      ...createStepControl(job, 0.2, 0.6),
     });
   }
   await services.archiver.createArchive({
     archivePath: outputPath,
     directory: stagingDirectory,
-    signal,
-    onProgress: scaleProgress(0.6, 1),
+    ...createStepControl(job, 0.6, 1),
   });
   await services.files.deletePath(stagingDirectory);
 }

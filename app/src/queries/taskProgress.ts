@@ -1,4 +1,4 @@
-import type { TaskControl } from '../../../queries/useCancellableTask';
+import type { TaskControl } from './useCancellableTask';
 
 /** Returns the control of a step that covers the fractions from `start` to `end` of the task. */
 export function createStepControl(control: TaskControl, start: number, end: number): TaskControl {
