@@ -9,8 +9,6 @@ import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
 
 const LONG_TEXT_LENGTHS = { display: 48, question: 80 };
-/** At `REDUCED_SCALE`, a longer welcome message would push the start button off the page. */
-const VERY_LONG_DISPLAY_LENGTH = 110;
 const MIN_HEIGHT_FOR_FULL_SIZE = 670;
 const REDUCED_SCALE = 0.7;
 const MIN_SCALE = 0.55;
@@ -38,7 +36,10 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
   }, [isInteractive]);
 
   const wordWidth = estimateLongestWordWidth(text, 'serif', metrics.typeScale[variant][0]);
-  const maxScale = getMaxScale(countCodePoints(text), variant, viewport.height);
+  const isReduced =
+    viewport.height < MIN_HEIGHT_FOR_FULL_SIZE ||
+    countCodePoints(text) > LONG_TEXT_LENGTHS[variant];
+  const maxScale = isReduced ? REDUCED_SCALE : 1;
   const scale = clamp(width / wordWidth, MIN_SCALE, maxScale);
 
   return (
@@ -53,17 +54,4 @@ export function PageHeading({ text, variant, isCentered }: PageHeadingProps): Re
       {text}
     </KioskText>
   );
-}
-
-function getMaxScale(
-  textLength: number,
-  variant: PageHeadingProps['variant'],
-  viewportHeight: number,
-): number {
-  if (variant === 'display' && textLength > VERY_LONG_DISPLAY_LENGTH) {
-    return MIN_SCALE;
-  }
-  const isReduced =
-    viewportHeight < MIN_HEIGHT_FOR_FULL_SIZE || textLength > LONG_TEXT_LENGTHS[variant];
-  return isReduced ? REDUCED_SCALE : 1;
 }

@@ -7,6 +7,7 @@ import { FormHostContext } from '../FormHostContext';
 import { useRenderer } from '../RendererContext';
 
 const FADE_HEIGHT = spacing.md;
+const MIN_HINTED_OVERFLOW = 2 * FADE_HEIGHT;
 const SCROLL_EVENT_INTERVAL_MILLISECONDS = 16;
 
 /** The scrolling part of a page. Content that overflows fades out, and a chevron points to it. */
@@ -16,8 +17,8 @@ export function PageScrollArea(props: ComponentProps<typeof ScrollArea>): ReactN
   const { onActivity } = useContext(FormHostContext);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const [isAtTop, setIsAtTop] = useState(true);
-  const hasOverflow = contentHeight - viewportHeight > 2 * FADE_HEIGHT;
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const hasOverflow = contentHeight - viewportHeight > MIN_HINTED_OVERFLOW;
   return (
     <View
       style={[styles.container, style]}
@@ -27,9 +28,9 @@ export function PageScrollArea(props: ComponentProps<typeof ScrollArea>): ReactN
         alwaysBounceVertical={false}
         persistentScrollbar
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MILLISECONDS}
-        onScroll={(event) => {
+        onScroll={({ nativeEvent: { contentSize, contentOffset } }) => {
           onActivity();
-          setIsAtTop(event.nativeEvent.contentOffset.y < FADE_HEIGHT);
+          setIsAtEnd(contentSize.height - viewportHeight - contentOffset.y <= MIN_HINTED_OVERFLOW);
         }}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[
@@ -41,7 +42,7 @@ export function PageScrollArea(props: ComponentProps<typeof ScrollArea>): ReactN
       />
       <EdgeFade style={styles.topFade} />
       <EdgeFade style={styles.bottomFade} />
-      {hasOverflow && isAtTop && (
+      {hasOverflow && !isAtEnd && (
         <View style={[styles.overflowHint, { backgroundColor: theme.track }]}>
           <KioskIcon name="chevron-down" />
         </View>

@@ -144,7 +144,9 @@ const useStyles = createRendererStyles(({ layout, insets, isTablet }) => ({
   },
   body: { flex: 1, flexDirection: layout.isShort ? 'row' : 'column' },
   question: { flex: 1, justifyContent: 'center' },
-  content: { gap: (isTablet ? spacing.xxl : spacing.lg) / (layout.isShort ? 2 : 1) },
+  content: {
+    gap: (isTablet ? spacing.xxl : spacing.lg) / (layout.isShort || layout.isSmallPhone ? 2 : 1),
+  },
   // The error is outside the scroll area, so it is visible however long the question is.
   error: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
 }));

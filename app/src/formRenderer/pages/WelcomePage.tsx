@@ -1,4 +1,9 @@
-import { listFormLanguages, translateText, type KioskSettings } from '@form-kiosk/domain';
+import {
+  countCodePoints,
+  listFormLanguages,
+  translateText,
+  type KioskSettings,
+} from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -15,6 +20,9 @@ import { PageScrollArea } from './PageScrollArea';
 import { PageTransition } from './PageTransition';
 import { buildTileColumns } from './tilePatterns';
 
+/** In the display style, a longer heading would push the start button off the page. */
+const MAX_DISPLAY_HEADING_LENGTH = 100;
+
 interface WelcomePageProps {
   session: AnswerSession;
   settings: KioskSettings;
@@ -30,6 +38,8 @@ export function WelcomePage({ session, settings }: WelcomePageProps): ReactNode 
     'welcomeText',
     settings.welcomeText,
   ).trim();
+  const heading = message || definition.title;
+  const isHeadingLong = countCodePoints(heading) > MAX_DISPLAY_HEADING_LENGTH;
   // Without a message the title is the heading, and the brand does not repeat it.
   const hasBrand =
     message !== '' || settings.businessName.trim() !== '' || settings.logoPath !== null;
@@ -44,7 +54,7 @@ export function WelcomePage({ session, settings }: WelcomePageProps): ReactNode 
           )}
         </View>
         <View style={styles.introduction}>
-          <PageHeading variant="display" text={message || definition.title} />
+          <PageHeading variant={isHeadingLong ? 'question' : 'display'} text={heading} />
           {definition.description.trim() !== '' && (
             <KioskText variant="help" color="textMuted">
               {definition.description}
@@ -91,7 +101,7 @@ const useStyles = createRendererStyles(({ insets, layout, isTablet, isLandscape 
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: layout.isShort ? spacing.sm : spacing.xl,
+    gap: layout.isShort || layout.isSmallPhone ? spacing.sm : spacing.xl,
     paddingVertical: isTablet ? spacing.xxl : spacing.lg,
     paddingEnd: isTablet ? spacing.section : spacing.xl,
   },

@@ -106,7 +106,7 @@ function PromptHeading({ entry }: { entry: PinEntry }): ReactNode {
   if (!isLandscape && viewport.height < MIN_HEIGHT_FOR_MESSAGE) {
     return (
       <View style={styles.heading}>
-        <KioskText variant="input" face="serif" headingLevel={1}>
+        <KioskText variant="answer" face="serif" headingLevel={1}>
           {title}
         </KioskText>
       </View>

@@ -14,7 +14,7 @@ import { Viewfinder } from './Viewfinder';
 /** Only staff mode offers the photo library, which a respondent must never see. */
 export function PhotoInput(props: InputProps): ReactNode {
   const { pickers } = useServices();
-  const { metrics, isStaffMode, translate } = useRenderer();
+  const { metrics, layout, isStaffMode, translate } = useRenderer();
   const photo = usePhotoAnswer(props);
   const { attachmentPath, problem, isBusy } = photo;
   const hasPhoto = attachmentPath !== null;
@@ -60,6 +60,7 @@ export function PhotoInput(props: InputProps): ReactNode {
             variant="outlined"
             label={translate('removePhoto')}
             leadingIcon="trash-can-outline"
+            isLabelHidden={layout.isSmallPhone || layout.isShort}
             onPress={photo.removePhoto}
           />
         )}
