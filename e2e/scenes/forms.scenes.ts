@@ -26,13 +26,9 @@ test('sample forms', async ({ page }) => {
   await forms.getCard('Café feedback').waitFor();
   await captureScene(page, 'forms-list');
 
-  async function reopenMenu() {
-    await page.keyboard.press('Escape');
-    await forms.tapControl('More actions: Visitor sign-in');
-  }
-  await captureScene(page, 'forms-menu', { onResize: reopenMenu });
+  await forms.tapControl('More actions: Visitor sign-in');
+  await captureScene(page, 'forms-menu');
 
-  await reopenMenu();
   await forms.tapControl('Delete', 'menuitem');
   await setQueryParameter(page, 'sqlError', '^delete');
   await forms.tapControl('Delete form');

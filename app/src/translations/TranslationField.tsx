@@ -37,9 +37,11 @@ export function TranslationField(props: TranslationFieldProps): ReactNode {
         {status === 'outdated' && <Badge label="Outdated" tone="warning" icon="history" />}
       </View>
       <View style={isSideBySide ? styles.sideBySide : styles.stacked}>
-        <Text variant="input" selectable style={[columnStyle, isSideBySide && styles.besideInput]}>
-          {sourceText}
-        </Text>
+        <View style={columnStyle}>
+          <Text variant="input" selectable style={isSideBySide && styles.besideInput}>
+            {sourceText}
+          </Text>
+        </View>
         <View style={columnStyle}>
           <TextField
             label={`${label} in ${englishName}`}

@@ -32,6 +32,7 @@ export * from './layout/ListRow';
 export * from './layout/ListSection';
 export * from './layout/Screen';
 export * from './layout/ScreenContent';
+export * from './layout/ScreenIntro';
 export * from './layout/ScrollArea';
 export * from './layout/SidePane';
 export * from './layout/SummaryCard';

@@ -52,7 +52,7 @@ function WriteErrorNotice({ write }: { write: DraftWrite }): ReactNode {
   return (
     <Notice
       tone="error"
-      title={write.error}
+      {...write.error}
       actions={[{ label: 'Try again', onPress: write.run }]}
       onDismiss={write.clearError}
       style={{ marginHorizontal: gutter, marginVertical: spacing.xs }}

@@ -24,9 +24,7 @@ export function UnsavedFormSegment({ segment }: { segment: SavedFormSegment }): 
         message={MESSAGES[segment]}
         action={{ label: 'Save form', isBusy: save.isBusy, onPress: save.run }}
       >
-        {save.error !== undefined && (
-          <Notice tone="error" title={save.error} style={styles.error} />
-        )}
+        {save.error !== undefined && <Notice tone="error" {...save.error} style={styles.error} />}
       </StateView>
     </FormSegmentLayout>
   );

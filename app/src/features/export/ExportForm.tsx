@@ -2,7 +2,7 @@ import type { ResponseFilter } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FormSummary } from '../../database/formSummaries';
-import { ScreenContent, Select, spacing, Text } from '../../ui';
+import { ScreenContent, ScreenIntro, Select, spacing } from '../../ui';
 import { ExportActionBar } from './ExportActionBar';
 import { DateRangeField } from './fields/DateRangeField';
 import { FormatField } from './fields/FormatField';
@@ -25,9 +25,7 @@ export function ExportForm({ forms, initialFilter }: ExportFormProps): ReactNode
   return (
     <>
       <ScreenContent isNarrow>
-        <Text variant="headlineLarge" headingLevel={1}>
-          Export responses
-        </Text>
+        <ScreenIntro title="Export responses" />
         <View style={[styles.fields, task.isRunning && styles.inert]}>
           <Select
             label="Form"

@@ -8,15 +8,16 @@ import { KioskIllustration } from './KioskIllustration';
 export function FirstRunView({ notices }: { notices: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
   const openNewForm = useOpenNewForm();
-  const { isCompact, isShort } = useLayout();
+  const { isCompact, isShort, isSmallPhone } = useLayout();
+  const compactTitleVariant = isSmallPhone ? 'headlineMedium' : 'headlineLarge';
   return (
     <ScreenContent>
       {notices}
-      <View style={styles.body}>
+      <View style={[styles.body, isSmallPhone && styles.denseBody]}>
         {!isShort && <KioskIllustration />}
         <View style={styles.texts}>
           <Text
-            variant={isCompact ? 'headlineLarge' : 'displayLarge'}
+            variant={isCompact ? compactTitleVariant : 'displayLarge'}
             headingLevel={2}
             style={styles.centered}
           >
@@ -25,7 +26,7 @@ export function FirstRunView({ notices }: { notices: ReactNode }): ReactNode {
           <Text
             variant="bodyLarge"
             color="onSurfaceVariant"
-            style={[styles.centered, styles.message]}
+            style={[styles.centered, isCompact ? styles.compactMessage : styles.message]}
           >
             Describe your first form in a sentence and get a draft to edit, or build it one question
             at a time.
@@ -49,21 +50,30 @@ export function FirstRunView({ notices }: { notices: ReactNode }): ReactNode {
           />
         </View>
       </View>
-      <View style={styles.privacy}>
-        <Icon name="shield-check-outline" size={16} />
-        <Text color="onSurfaceVariant" style={styles.privacyText}>
-          Forms and responses stay on this device. No ads, no tracking.
-        </Text>
-      </View>
+      <PrivacyNote />
     </ScreenContent>
+  );
+}
+
+function PrivacyNote(): ReactNode {
+  const { isCompact } = useLayout();
+  return (
+    <View style={styles.privacy}>
+      {!isCompact && <Icon name="shield-check-outline" size={16} />}
+      <Text color="onSurfaceVariant" style={styles.privacyText}>
+        Forms and responses stay on this device.{isCompact ? '\n' : ' '}No ads, no tracking.
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  denseBody: { gap: spacing.sm },
   texts: { maxWidth: '100%', alignItems: 'center', gap: spacing.sm },
   centered: { textAlign: 'center' },
   message: { maxWidth: 470 },
+  compactMessage: { maxWidth: 300 },
   buttons: { alignSelf: 'stretch', justifyContent: 'center', gap: spacing.sm },
   buttonRow: { flexDirection: 'row' },
   button: { minWidth: 200 },
@@ -73,5 +83,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  privacyText: { flexShrink: 1 },
+  privacyText: { flexShrink: 1, textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ import { KIOSK_THEMES, TileGroup, useAppTheme, useLayout, type TileRows } from '
 
 const WIDTH = 560;
 const HEIGHT = 280;
+const SMALL_PHONE_WIDTH = 220;
 const { tile0, tile1, tile2, tile3, surface } = KIOSK_THEMES.pine;
 
 const LEFT_TILES: TileRows = [
@@ -25,9 +26,10 @@ const RIGHT_TILES: TileRows = [
 /** A tablet on a stand between two groups of tiles. */
 export function KioskIllustration(): ReactNode {
   const windowSize = useWindowDimensions();
-  const { gutter } = useLayout();
+  const { gutter, isSmallPhone } = useLayout();
   const frameColor = useAppTheme().dark ? tile1 : tile0;
-  const width = Math.min(WIDTH, windowSize.width - 2 * gutter, windowSize.height * 0.7);
+  const maxWidth = isSmallPhone ? SMALL_PHONE_WIDTH : WIDTH;
+  const width = Math.min(maxWidth, windowSize.width - 2 * gutter, windowSize.height * 0.7);
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -54,7 +54,7 @@ function TaskProgress({ label, fraction }: { label: string; fraction: number }):
         <Text variant="labelLarge" style={styles.label}>
           {label}…
         </Text>
-        <Text variant="labelLarge" color="onSurfaceVariant" style={styles.percentage}>
+        <Text variant="labelLarge" color="onSurfaceVariant">
           {Math.round(fraction * 100)}%
         </Text>
       </View>
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
   progress: { flex: 1, justifyContent: 'center', gap: spacing.xs, marginRight: spacing.xs },
   progressLabels: { flexDirection: 'row', gap: spacing.xxs },
   label: { flex: 1 },
-  percentage: { fontVariant: ['tabular-nums'] },
 });

@@ -9,6 +9,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { formatDate } from '../formatting/formatTime';
+import { useLayout } from '../layout/useLayout';
 import { Sheet } from '../overlays/Sheet';
 import { spacing } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
@@ -27,6 +28,7 @@ interface DateFieldProps extends FieldProps {
 export function DateField(props: DateFieldProps): ReactNode {
   const { value, onChange, placeholder = 'Any date', ...fieldProps } = props;
   const fieldStyles = useFieldStyles();
+  const { isSmallPhone } = useLayout();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const valueLabel = value === undefined ? placeholder : formatDate(value);
 
@@ -46,7 +48,7 @@ export function DateField(props: DateFieldProps): ReactNode {
           props.error !== undefined && fieldStyles.invalidBox,
         ]}
       >
-        <Icon name="calendar-blank-outline" />
+        {!isSmallPhone && <Icon name="calendar-blank-outline" />}
         <Text
           variant="input"
           color={value === undefined ? 'onSurfaceVariant' : 'onSurface'}

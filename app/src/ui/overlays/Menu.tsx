@@ -67,7 +67,7 @@ export function Menu({ items, anchor, ...overlayProps }: MenuProps): ReactNode {
   );
 }
 
-/** Opens below the anchor if the items fit there, otherwise on the side with more space. */
+/** Opens below the anchor or above it. If the items fit on neither side, it covers the anchor. */
 function useMenuPosition(anchor: LayoutRectangle, itemCount: number): ViewStyle {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -79,11 +79,17 @@ function useMenuPosition(anchor: LayoutRectangle, itemCount: number): ViewStyle 
     windowSize.width - insets.right - WINDOW_MARGIN - width,
   );
   const top = anchor.y + anchor.height + ANCHOR_GAP;
-  const spaceBelow = windowSize.height - insets.bottom - WINDOW_MARGIN - top;
-  const spaceAbove = anchor.y - ANCHOR_GAP - insets.top - WINDOW_MARGIN;
+  const minY = insets.top + WINDOW_MARGIN;
+  const maxY = windowSize.height - insets.bottom - WINDOW_MARGIN;
+  const spaceBelow = maxY - top;
+  const spaceAbove = anchor.y - ANCHOR_GAP - minY;
   const contentHeight = itemCount * sizes.touchTarget + spacing.md;
 
-  if (spaceBelow >= Math.min(contentHeight, spaceAbove)) {
+  if (contentHeight > Math.max(spaceBelow, spaceAbove)) {
+    const overlappingTop = Math.max(minY, maxY - contentHeight);
+    return { left, width, top: overlappingTop, maxHeight: maxY - overlappingTop };
+  }
+  if (spaceBelow >= contentHeight) {
     return { left, width, top, maxHeight: spaceBelow };
   }
   return { left, width, bottom: windowSize.height - anchor.y + ANCHOR_GAP, maxHeight: spaceAbove };

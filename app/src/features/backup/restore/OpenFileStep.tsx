@@ -2,10 +2,16 @@ import type { RestoreProblem } from '@form-kiosk/domain';
 import { useState, type ReactNode } from 'react';
 import type { CancellableTask } from '../../../queries/useCancellableTask';
 import type { PickedFile } from '../../../services/system';
-import { Button, ScreenContent, SummaryCard, TaskActionBar, type ButtonProps } from '../../../ui';
+import {
+  Button,
+  ScreenContent,
+  ScreenIntro,
+  SummaryCard,
+  TaskActionBar,
+  type ButtonProps,
+} from '../../../ui';
 import type { OpenRequest } from '../files/openBackup';
 import { PassphraseField } from '../PassphraseField';
-import { ScreenIntro } from '../ScreenIntro';
 
 interface OpenFileStepProps {
   file: PickedFile;

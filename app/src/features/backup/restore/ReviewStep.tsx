@@ -2,10 +2,16 @@ import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useCancellableTask } from '../../../queries/useCancellableTask';
 import { useServices } from '../../../services/useServices';
-import { formatCount, Notice, ScreenContent, TaskActionBar, type ButtonProps } from '../../../ui';
+import {
+  formatCount,
+  Notice,
+  ScreenContent,
+  ScreenIntro,
+  TaskActionBar,
+  type ButtonProps,
+} from '../../../ui';
 import { applyRestore } from '../files/applyRestore';
 import type { RestorePlan } from '../files/planRestore';
-import { ScreenIntro } from '../ScreenIntro';
 import { BackupContentsCard } from './BackupContentsCard';
 import { ChangeList } from './ChangeList';
 import { describeAdditions, hasAdditions } from './describeChanges';

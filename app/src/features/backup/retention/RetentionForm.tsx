@@ -11,10 +11,10 @@ import {
   Notice,
   radii,
   ScreenContent,
+  ScreenIntro,
   Skeleton,
   SkeletonBlock,
 } from '../../../ui';
-import { ScreenIntro } from '../ScreenIntro';
 import { ConfirmRetentionDialog } from './ConfirmRetentionDialog';
 import { RetentionDaysField } from './RetentionDaysField';
 import { RetentionPreviewCard } from './RetentionPreviewCard';

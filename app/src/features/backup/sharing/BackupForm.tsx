@@ -9,12 +9,12 @@ import {
   ConfirmDialog,
   formatCount,
   ScreenContent,
+  ScreenIntro,
   Select,
   spacing,
   SummaryCard,
 } from '../../../ui';
 import { buildBackupFileName } from '../files/shareBackup';
-import { ScreenIntro } from '../ScreenIntro';
 import { BackupActionBar } from './BackupActionBar';
 import { PassphrasePanel } from './PassphrasePanel';
 import { ProtectionField } from './ProtectionField';

@@ -5,6 +5,7 @@ import {
   createThemedStyles,
   ScrollArea,
   SidePane,
+  sizes,
   spacing,
   useLayout,
   type ScrollAreaHandle,
@@ -37,12 +38,14 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
       <>
         <ScrollArea
           ref={scrollRef}
-          contentContainerStyle={[styles.column, { paddingHorizontal: gutter }]}
+          contentContainerStyle={[styles.columnContainer, { paddingHorizontal: gutter }]}
         >
-          {input}
-          {notice}
-          {inputFooter}
-          {children}
+          <View style={styles.column}>
+            {input}
+            {notice}
+            {inputFooter}
+            {children}
+          </View>
         </ScrollArea>
         <ActionBar>{actions}</ActionBar>
       </>
@@ -68,7 +71,8 @@ export function DraftLayout(props: DraftLayoutProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  column: { gap: spacing.lg, paddingTop: spacing.xxs, paddingBottom: spacing.xl },
+  columnContainer: { alignItems: 'center', paddingTop: spacing.xxs, paddingBottom: spacing.xl },
+  column: { width: '100%', maxWidth: sizes.narrowContentWidth, gap: spacing.lg },
   panes: { flex: 1, flexDirection: 'row', borderTopWidth: 1, borderColor: colors.outlineVariant },
   inputPane: { width: INPUT_PANE_WIDTH },
   inputContent: { flexGrow: 1, gap: spacing.xl, padding: spacing.xxl, paddingBottom: spacing.md },

@@ -42,6 +42,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginVertical: spacing.xs },
   rule: { flexGrow: 1, height: 1, backgroundColor: colors.outlineVariant },
 }));

@@ -53,7 +53,7 @@ export function UnsavedEditsGuard({ children }: PropsWithChildren): ReactNode {
             ? 'It isn’t in your forms yet. You can save it unfinished and come back later.'
             : 'You changed this form after you last saved it.'
         }
-        error={save.error}
+        error={save.error && `${save.error.title}. ${save.error.message}`}
         isVisible={pendingExit !== undefined && hasUnsavedEdits}
         onDismiss={cancelExit}
         actions={[

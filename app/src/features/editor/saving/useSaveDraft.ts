@@ -6,17 +6,25 @@ import { useSnackbar } from '../../../ui';
 import { useEditorStore } from '../state/EditorStoreContext';
 import { useStoredForm } from '../state/StoredFormContext';
 
+interface WriteError {
+  title: string;
+  message: string;
+}
+
 /** A write of the working copy: Save or Publish. */
 export interface DraftWrite {
   run(): void;
   isBusy: boolean;
-  /** A message for the admin after a failed write. */
-  error: string | undefined;
+  /** The texts for the admin after a failed write. */
+  error: WriteError | undefined;
   clearError(): void;
 }
 
-export function formatWriteError(verb: 'save' | 'publish'): string {
-  return `Couldn’t ${verb} the form. Your edits are still here. Check the device’s free storage, then try again.`;
+export function formatWriteError(verb: 'save' | 'publish'): WriteError {
+  return {
+    title: `Couldn’t ${verb} the form`,
+    message: 'Your edits are still here. Check that the device has free storage.',
+  };
 }
 
 export function useSaveDraft(): DraftWrite {

@@ -69,5 +69,5 @@ export function DateRangeField({ range, onChange }: DateRangeFieldProps): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  date: { flexGrow: 1, flexBasis: 140 },
+  date: { flexGrow: 1, flexBasis: 120 },
 });

@@ -13,7 +13,7 @@ const FORMAT_OPTIONS: { value: ExportFormat; label: string; help?: string }[] = 
   {
     value: 'zip',
     label: 'ZIP',
-    help: 'The CSV with every signature and photo, each named after its response_id and column.',
+    help: 'The CSV with every signature and photo, each named after its response ID and column.',
   },
 ];
 
@@ -37,7 +37,7 @@ export function FormatField({ options, onChange }: FormatFieldProps): ReactNode 
       {options.format !== 'xlsx' && (
         <SwitchRow
           label="Use semicolons"
-          description="For spreadsheets that write 1,5 for 1.5"
+          description="If your spreadsheet writes 1.5 as 1,5"
           value={options.delimiter === ';'}
           onChange={(isEnabled) => onChange({ delimiter: isEnabled ? ';' : ',' })}
         />

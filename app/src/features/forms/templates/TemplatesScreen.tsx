@@ -11,6 +11,7 @@ import {
   radii,
   Screen,
   ScreenContent,
+  ScreenIntro,
   spacing,
   Text,
 } from '../../../ui';
@@ -23,14 +24,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
     <Screen background="background">
       <AppBar onBack={navigation.goBack} />
       <ScreenContent>
-        <View>
-          <Text variant="headlineLarge" headingLevel={1}>
-            Templates
-          </Text>
-          <Text variant="bodyLarge" color="onSurfaceVariant">
-            Pick one, then change anything you like.
-          </Text>
-        </View>
+        <ScreenIntro title="Templates" message="Pick one, then change anything you like." />
         <CardGrid>
           {TEMPLATE_CATALOG.map((entry) => (
             <TemplateCard key={entry.definition.title} {...entry} />

@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../ui';
+import { Text } from '../display/Text';
+import { spacing } from '../theme/tokens';
+import { useLayout } from './useLayout';
 
 interface ScreenIntroProps {
   title: string;
-  message: string;
+  message?: string;
   badge?: ReactNode;
 }
 
+/** The heading of a screen whose `AppBar` has no title. */
 export function ScreenIntro({ title, message, badge }: ScreenIntroProps): ReactNode {
+  const { isShort, isSmallPhone } = useLayout();
+  const titleVariant = isShort || isSmallPhone ? 'headlineMedium' : 'headlineLarge';
   return (
     <View style={styles.intro}>
       <View style={styles.titleRow}>
-        <Text variant="headlineLarge" headingLevel={1} style={styles.title}>
+        <Text variant={titleVariant} headingLevel={1} style={styles.title}>
           {title}
         </Text>
         {badge}
       </View>
-      <Text variant="bodyLarge" color="onSurfaceVariant">
-        {message}
-      </Text>
+      {message !== undefined && (
+        <Text variant="bodyLarge" color="onSurfaceVariant">
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
