@@ -3,11 +3,23 @@ import { readOptionList } from './extractInlineOptions';
 import { findTypeHint } from './findTypeHint';
 import { hasCueOrColon, hasQuestionCue, isAnswered, isSentence } from './lineCues';
 import { readPrintedScale } from './readScale';
-import { BLANK, getShare, hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
+import { splitOptionList } from './splitList';
+import {
+  BLANK,
+  GAP,
+  getShare,
+  hasBoxMarker,
+  isPlainLine,
+  mergeLines,
+  type TextLine,
+} from './textLine';
 
 const BLANKS_ONLY = /^[xX$£€[]? ?___[\s_/\]]*$|^[☐[\]\s]+$/;
 const REQUIRED_ONLY =
-  /^(?:\* ?)?\(?(?:required(?: to answer)?|this (?:field|question) is required)\)?\.?$|^\*:?(?: ___)?$/i;
+  /^(?:\* ?)?\(?(?:required(?: to answer|: yes)?|this (?:field|question) is required)\)?\.?$|^\*:?(?: ___)?$/i;
+const OPTIONAL_ONLY = /^required: no$/i;
+/** A specification of a form lists these below each question. */
+const SETTING = /^(?:(?:\w+ )?type|required|options|choices|select one)(?::|$)/i;
 const NOTE = /^\(.*\)$|^(?:e\.g\.|example:|for example|hint:|note:)/i;
 const UNPUNCTUATED_BOX_ROW = /^[^?:：\t☐○]+\t?[☐○].+[☐○]$/;
 const MAX_ATTACHED_LINE_COUNT = 400;
@@ -34,11 +46,13 @@ function attachLine(question: TextLine, line: TextLine, next?: TextLine): TextLi
     // `* Required` is the legend of a web form.
     return question;
   }
-  if (!isPlainLine(line)) {
+  if (!isPlainLine(line) && !(line.marker?.kind === 'bullet' && SETTING.test(line.text))) {
     return undefined;
   }
   const typeHint = findTypeHint(line.text);
-  const options = readOptionRow(question, line, typeHint !== undefined);
+  const options = startsOptionColumn(question, line, next)
+    ? []
+    : readOptionRow(question, line, typeHint !== undefined);
   if (options.length > 0) {
     return mergeLines(question, [line], {
       options: [...question.options, ...options],
@@ -66,6 +80,9 @@ function readAttachment(
   if (REQUIRED_ONLY.test(line.text)) {
     return { text: `${question.text} *` };
   }
+  if (OPTIONAL_ONLY.test(line.text)) {
+    return {};
+  }
   if (BLANKS_ONLY.test(line.text) && question.text.endsWith(BLANK)) {
     // A blank above a caption, as for a signature, is not a second line of the answer.
     const isAboveCaption = next !== undefined && !hasCueOrColon(next) && isFieldName(next.text);
@@ -83,6 +100,16 @@ function readAttachment(
 /** `Poor 1 2 3 4 5 Great` is a scale row, and `Food 1 2 3 4 5` is a question. */
 function isScaleRow(question: TextLine, line: TextLine): boolean {
   return question.typeHint !== 'rating' && readPrintedScale(line.text)?.label === '';
+}
+
+/** Above `No thanks`, the line `Yes, by post` is one option and not a row of two. */
+function startsOptionColumn(question: TextLine, line: TextLine, next?: TextLine): boolean {
+  if (next === undefined || line.options.length > 0 || line.text.includes(GAP)) {
+    return false;
+  }
+  const isAboveSibling = isPlainLine(next) && next.indent === line.indent && !hasCueOrColon(next);
+  const isShortList = splitOptionList(line.text).length <= 2 && !isFieldName(next.text);
+  return isAboveSibling && (line.indent > question.indent || isShortList);
 }
 
 function readOptionRow(question: TextLine, line: TextLine, isInstruction: boolean): string[] {

@@ -25,6 +25,7 @@ test.each([
   ['How would you rate the food?', 'rating'],
   ['How likely are you to recommend us?', 'nps'],
   ['Guardian’s signature', 'signature'],
+  ['Food\nType: Linear scale', 'rating'],
   ['Photo of the damage', 'photo'],
 ])('%j has the type %s', (text, expectedType) => {
   expect(parseQuestion(text).type).toBe(expectedType);
@@ -37,6 +38,7 @@ test.each([
   'Town (required)',
   'Town (text, required)',
   'Town\n*',
+  'Town\nRequired: Yes',
 ])('%j is required', (text) => {
   expect(parseQuestion(text)).toEqual({ type: 'short_text', label: 'Town', required: true });
 });

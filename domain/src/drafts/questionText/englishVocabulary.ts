@@ -9,10 +9,10 @@ const REQUEST =
 
 /** Options that exclude the other options of their question. */
 const EXCLUSIVE_OPTION =
-  /^(yes\b.{0,60}|no(,.{0,60})?|maybe|true|false|male|female|man|woman|non-?binary|[fm]|x{0,2}[sl]|\d?xl|((very|somewhat|strongly|extremely|slightly|not( at all| very)?|extra) )?((dis)?agree|(dis|un)?satisfied|(un)?likely|important|good|poor|bad|easy|difficult|small|large|low|high|often)|neither .{1,40}|neutral|excellent|great|fair|average|medium|never|rarely|sometimes|always|daily|weekly|monthly|pass|fail|s[iíì]|oui|non|ja|nein|sim|não|да|нет|是|否|はい|いいえ|نعم|لا|((under|over|less than|more than|up to) |[<>] ?)?[$£€]?\d[\d\s,.$£€%+–-]{0,24}(to [$£€\d,]{1,9} ?)?(years?|months?|days?|(or|and) \w+)?)$/i;
+  /^(yes\b.{0,60}|no(,.{0,60})?|maybe|true|false|male|female|man|woman|non-?binary|[fm]|x{0,2}[sl]|\d?xl|((very|somewhat|strongly|extremely|slightly|not( at all| very)?|extra) )?((dis)?agree|(dis|un)?satisfied|(un)?likely|important|good|poor|bad|easy|difficult|small|large|low|high|often)|neither .{1,40}|neutral|excellent|great|fair|average|medium|never|rarely|sometimes|always|daily|weekly|monthly|pass|fail|positive|negative|beginner|intermediate|advanced|expert|single|married|separated|divorced|widowed|mrs?|ms|miss|dr|s[iíì]|oui|non|ja|nein|sim|não|да|нет|是|否|はい|いいえ|نعم|لا|((under|over|less than|more than|up to) |[<>] ?)?[$£€]?\d[\d\s,.$£€%+–-]{0,24}(to [$£€\d,]{1,9} ?)?(years?|months?|days?|(or|and) \w+)?)$/i;
 /** Options that end a list. */
 const CLOSING_OPTION =
-  /^(others?(\W{1,4}(please )?(specify|describe|state|explain)\)?)?|none( of (the above|these))?|all of the above|n\/a|not applicable|not sure|unsure|unknown|(i )?(don['’]t|do not) know|(i['’]d |i )?(prefer|rather) not\b.{0,20})$/i;
+  /^(others?(\W{1,4}(please )?(specify|describe|state|explain)\)?)?|none( of (the above|these))?|all of the above|n\/a|not applicable|not sure|unsure|unknown|no (answer|response|opinion)|refused|(i )?(don['’]t|do not) know|(i['’]d |i )?(prefer|rather) not\b.{0,20})$/i;
 
 export const CHOICE_INSTRUCTION =
   /\b(select|choose|check|tick|mark|pick|circle) (all|any|one|only one|up to|as many)\b|\ball that apply\b/i;

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, takeRightWhile } from 'es-toolkit';
 import { CHOICE_INSTRUCTION, isCommonOption } from './englishVocabulary';
 import { inferQuestionType } from './inferQuestionType';
 import { hasRequiredMark, REQUIRED_MARK } from './lineCues';
@@ -9,11 +9,16 @@ const BOX = /[☐○]/;
 const LABEL_END = /[?？؟：。]|:(?!\S)|(?<=[^.\s]{3})\.(?=\s)|\t/g;
 const DASH = /(?<![/|,])\s[-–—]\s(?![/|])/g;
 const TRAILING_YES_NO = /\s(Yes|YES|Y)(?:\s?___)?(?:\s?\/\s?|\s|\sor\s)(No|NO|N)$/;
+const PHRASE_BOUNDARY =
+  /(?<!\b(?:Very|Somewhat|Strongly|Extremely|Slightly|Extra|Not)) (?=\p{Lu})/u;
+const WORDS_ONLY = /^(?:[\p{L}'’. ]+|Non-binary|N\/A)$/u;
 const EXAMPLE_OR_FORMAT =
   /^(?:e\.?g\b|i\.e\b|ex[.:]|for (?:example|instance)|such as|like |incl|if |please |in |or |and |optional)|\b(?:etc|optional)\b|=|:\/\/|^[dmyja]{1,4}\s?\/\s?[dmyja]{2,4}\b/i;
 const INSTRUCTION_BEFORE_LIST =
   /\(((?:select|choose|check|tick|pick|options|dropdown)[a-z ]{0,20}): /i;
 const COMPOSITE_FIELD = /\b(?:name|address)\W{0,3}$/i;
+const ENTRY_REQUEST = /^(?:please )?(?:upload|attach|enter|provide)\b/i;
+const ENTRY_TYPES = ['email', 'phone', 'date', 'number', 'signature', 'photo'];
 const STRONG_SEPARATOR = /\s\/\s|[|\t／]/;
 const LOWER_CASE_START = /^\p{Ll}/u;
 /** Excludes units, as in `Height: ___ ft ___ in`. */
@@ -35,6 +40,7 @@ export function extractInlineOptions(line: TextLine): TextLine {
     splitAtBoxes(text) ??
     splitAtTickBlanks(text) ??
     splitAtYesNo(text) ??
+    splitAtCapitals(text) ??
     splitAtListMarkers(text) ??
     splitBracketedList(text) ??
     splitTrailingList(text) ??
@@ -81,6 +87,18 @@ function splitAtYesNo(text: string): LabelAndOptions | undefined {
   const match = TRAILING_YES_NO.exec(` ${text}`);
   const label = text.slice(0, match?.index).trim();
   return match === null || /[/,|]$/.test(label) ? undefined : [label, ...match.slice(1)];
+}
+
+/** Reads familiar options whose boxes were lost in copying: `Service: Very Good Fair Poor`. */
+function splitAtCapitals(text: string): LabelAndOptions | undefined {
+  const phrases = text.split(PHRASE_BOUNDARY);
+  const options = takeRightWhile(
+    phrases,
+    (phrase) => WORDS_ONLY.test(phrase) && isCommonOption(phrase),
+  );
+  const label = phrases.slice(0, -options.length).join(' ');
+  const minOptionCount = /[?:)]$/.test(label) ? 2 : 3;
+  return options.length >= minOptionCount ? [label, ...options] : undefined;
 }
 
 function splitAtListMarkers(text: string): LabelAndOptions | undefined {
@@ -148,7 +166,8 @@ export function readOptionList(label: string, list: string): string[] {
   if (hasStrongSeparator || CHOICE_INSTRUCTION.test(label) || isListed(options)) {
     return options;
   }
-  const isOpenField = label.endsWith(BLANK) || COMPOSITE_FIELD.test(label) || !isChoiceLabel(label);
+  const isOpenField =
+    label.endsWith(BLANK) || COMPOSITE_FIELD.test(label) || !isChoiceLabel(label, list);
   const isSentence = options.some(
     (option) =>
       LOWER_CASE_START.test(option) && option.split(' ').length > MAX_CASUAL_OPTION_WORD_COUNT,
@@ -162,8 +181,13 @@ function isListed(options: string[]): boolean {
   return options.filter(isCommonOption).length > 1 || (areCapitalized && options.length > 3);
 }
 
-function isChoiceLabel(label: string): boolean {
-  return !['email', 'phone', 'date', 'number', 'signature'].includes(inferQuestionType(label));
+/** After a request for a text, as in `Describe it (size, colour)`, lower-case items are topics. */
+function isChoiceLabel(label: string, list: string): boolean {
+  const type = inferQuestionType(label);
+  if (type === 'long_text' && LOWER_CASE_START.test(list)) {
+    return false;
+  }
+  return !ENTRY_REQUEST.test(label) && !ENTRY_TYPES.includes(type);
 }
 
 /** Splits the `or` of `tea, coffee or juice`, but not of `2, 3 or more`. */

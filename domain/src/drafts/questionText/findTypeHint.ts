@@ -1,6 +1,7 @@
 import type { QuestionType } from '../../questions';
 
 const MAX_HINT_LENGTH = 60;
+const TYPE_SETTING = /^(?:(?:question|field|answer) )?type:\s([^(]+?)(?: \(.*\))?$/i;
 
 const HINT_PATTERNS: [QuestionType, RegExp][] = [
   [
@@ -27,6 +28,13 @@ export function findTypeHint(text: string): QuestionType | undefined {
   if (text.length > MAX_HINT_LENGTH) {
     return undefined;
   }
+  const [, typeName] = TYPE_SETTING.exec(text) ?? [];
+  if (typeName !== undefined) {
+    // Form builders call a question with one answer `Multiple choice`.
+    return /^multiple choice$/i.test(typeName)
+      ? 'single_choice'
+      : findNotedType(typeName.toLowerCase());
+  }
   const hint = text.replace(/^[AR]:/, 'Answer:').replace(/^[-([\s]+|[-)\].…:_\s]+$/g, '');
   return HINT_PATTERNS.find(([, pattern]) => pattern.test(hint))?.[0];
 }
@@ -39,6 +47,7 @@ const NOTED_TYPES = new Map<string, QuestionType>([
   ['number', 'number'],
   ['date', 'date'],
   ['rating', 'rating'],
+  ['linear scale', 'rating'],
   ['signature', 'signature'],
   ['photo', 'photo'],
   ['单选题', 'single_choice'],

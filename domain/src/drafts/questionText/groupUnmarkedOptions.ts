@@ -1,7 +1,9 @@
-import { hasAnswerSpace, hasCueOrColon, hasQuestionCue } from './lineCues';
+import { takeWhile } from 'es-toolkit';
+import { countMarkedLists } from './countMarkedLists';
+import { hasAnswerSpace, hasCueOrColon, isSentence } from './lineCues';
 import { AGREEMENT, isCommonOption, isFieldName, SECTION_NAME } from './englishVocabulary';
 import { selectOptionLines } from './selectOptionLines';
-import { hasBoxMarker, INDENT_TOLERANCE, isPlainLine, mergeLines, type TextLine } from './textLine';
+import { hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
 
 const MAX_UNMARKED_OPTION_COUNT = 60;
 
@@ -9,10 +11,10 @@ const MAX_UNMARKED_OPTION_COUNT = 60;
 export function groupUnmarkedOptions(lines: TextLine[]): TextLine[] {
   const conventions = {
     marksWrittenAnswers: lines.some(hasAnswerSpace),
-    marksOptions: lines.some(
-      (line, index) =>
-        (line.options.length > 0 && hasQuestionCue(line)) || isMarkedOption(line, lines[index - 1]),
-    ),
+    marksOptions: countMarkedLists(lines) > 0 || lines.some(hasFamiliarOptions),
+    hasPlainHeadings: takeWhile(lines, (line) => line.marker === undefined)
+      .slice(1)
+      .some(canBeHeading),
   };
   const runLengths = measureBareRuns(lines);
   const groupedLines: TextLine[] = [];
@@ -33,14 +35,12 @@ export function groupUnmarkedOptions(lines: TextLine[]): TextLine[] {
   return groupedLines;
 }
 
-function isMarkedOption(line: TextLine, previous: TextLine | undefined): boolean {
-  if (previous === undefined || hasCueOrColon(line)) {
-    return false;
-  }
-  const hasOwnMarker = line.marker !== undefined && line.marker.style !== previous.marker?.style;
-  const isSetApart = hasOwnMarker || line.indent > previous.indent + INDENT_TOLERANCE;
-  const isFirstItem = hasOwnMarker && (line.marker?.ordinal ?? 1) === 1;
-  return isSetApart && (isCommonOption(line.text) || (isFirstItem && hasQuestionCue(previous)));
+function hasFamiliarOptions({ options }: TextLine): boolean {
+  return options.length > 0 && options.every(isCommonOption);
+}
+
+function canBeHeading(line: TextLine): boolean {
+  return isPlainLine(line) && !hasCueOrColon(line) && !isSentence(line);
 }
 
 /** Returns, for each index, the number of consecutive lines from it that could be options. */

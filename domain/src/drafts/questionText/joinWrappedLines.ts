@@ -1,8 +1,15 @@
-import { maxBy, partition } from 'es-toolkit';
+import { compact, maxBy, partition } from 'es-toolkit';
 import { findTypeHint } from './findTypeHint';
 import { hasCueOrColon, isSentence } from './lineCues';
 import { isHeaderText } from './removeEmailText';
-import { BLANK, hasBoxMarker, isPlainLine, mergeLines, type TextLine } from './textLine';
+import {
+  BLANK,
+  hasBoxMarker,
+  INDENT_TOLERANCE,
+  isPlainLine,
+  mergeLines,
+  type TextLine,
+} from './textLine';
 
 const WRAP_WIDTH = { min: 36, max: 130 };
 /** Lines of a proportional font wrap at different character counts. */
@@ -20,9 +27,10 @@ const LONE_WORD = /^[\p{L}\p{M}]+:?$/u;
 const FIELD_END = /(?:___|[*＊])$/;
 const CLAUSE_END = /[.?!:。？！：؟)]$/;
 const OPEN_END =
-  /(?:[,/|&–、，]|\p{L}-| (?:the|an|of|and|or|your|our|my))$|\([^()]{0,200}$|(?:[?:*]|\p{L}\.)\s[☐○](?:.*\s[☐○])?$/u;
+  /(?:[,/|&–、，]|(?:\p{L}{2}|\p{Ll})-| (?:the|an|of|and|or|your|our|my))$|\([^()]{0,200}$|(?:[?:*]|\p{L}\.)\s[☐○](?:.*\s[☐○])?$/u;
 const CONTINUATION_START = /^(?:\p{Ll}(?!\p{Lu}|-mail)|[/|&–] )/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
+const UPPER_CASE_START = /^\p{Lu}/u;
 const WORD_SUFFIX =
   /^(?:\p{Ll}{0,4}(?:tion|sion|ment|ence|ance|ity|ture)s?|\p{Ll}?(?:ing|ed|ly|ive|ous|able))\b/u;
 const UNSPACED_SCRIPT_END = /[\u3001-\u30FF\u4E00-\u9FFF，]$/;
@@ -149,12 +157,17 @@ function continuesLine(
   if (continuesSentence(previous, line, layout)) {
     return true;
   }
+  if (isIndentedOption(previous, line, next)) {
+    return false;
+  }
   const isHanging = previous.marker !== undefined && line.indent > previous.indent;
   if (getFillRatio(previous, line, layout) <= (isHanging ? LONG_LINE_RATIO : FULL_LINE_RATIO)) {
     return false;
   }
   if (hasBoxMarker(previous) || hasInlineList(previous)) {
-    return isHanging || !(hasCueOrColon(line) || line.text.includes(':'));
+    const startsWrappedLabel =
+      UPPER_CASE_START.test(line.text) && !hasInlineList(line) && showsWrapping(line, next, layout);
+    return isHanging || !(hasCueOrColon(line) || line.text.includes(':') || startsWrappedLabel);
   }
   if (!CLAUSE_END.test(getEnding(previous))) {
     return true;
@@ -162,6 +175,20 @@ function continuesLine(
   // After a complete sentence, only a list item continues, and only with another sentence.
   const isClause = isSentence(line) || hasCueOrColon(line) || line.text.startsWith('(');
   return previous.marker !== undefined && (isClause || showsWrapping(line, next, layout));
+}
+
+/** Adjacent indented lines that each start with a capital are a list, however long they are. */
+function isIndentedOption(previous: TextLine, line: TextLine, next: TextLine | undefined): boolean {
+  const items = compact([previous, line, next]).filter(
+    (item) => isPlainLine(item) && item.indent === line.indent && UPPER_CASE_START.test(item.text),
+  );
+  const endsQuestion =
+    !isPlainLine(previous) &&
+    !CLAUSE_END.test(getEnding(previous)) &&
+    (isSentence(line) || hasCueOrColon(line));
+  return (
+    line.indent > INDENT_TOLERANCE && items.includes(line) && items.length > 1 && !endsQuestion
+  );
 }
 
 /** A hyphen before a suffix was added by hyphenation. Any other belongs to a compound word. */

@@ -5,7 +5,7 @@ import { BLANK, type TextLine } from './textLine';
 const QUESTION_MARK = /[?？؟](?!\))/;
 const TRAILING_COLON = /[:：]$/;
 const SENTENCE_END = /[.!。！।]["”’)]?$/;
-const MAX_ASIDE_ITEM_COUNT = 3;
+const PROSE_SEPARATORS = [', ', '/', ' or '];
 const MIN_SENTENCE_LENGTH = 16;
 
 export const REQUIRED_MARK =
@@ -49,9 +49,15 @@ export function hasQuestionCue(line: TextLine): boolean {
 }
 
 /** `Public transport (bus, train)` may be a question with options, or itself an option. */
-function hasPrintedOptions({ options, fullText = '' }: TextLine): boolean {
-  const isAside = fullText.endsWith(`(${options.join(', ')})`) && !options.some(isCommonOption);
-  return options.length > (isAside ? MAX_ASIDE_ITEM_COUNT : 0);
+function hasPrintedOptions(line: TextLine): boolean {
+  const { options, fullText = '' } = line;
+  const isAside = hasProseList(line) && fullText.endsWith(')') && !options.some(isCommonOption);
+  return options.length > 0 && !isAside;
+}
+
+/** Returns true if the options of the line have a separator that ordinary text has too. */
+export function hasProseList({ options: [first, second], fullText = '' }: TextLine): boolean {
+  return PROSE_SEPARATORS.some((separator) => fullText.includes(`${first}${separator}${second}`));
 }
 
 /** A colon is a weaker cue than the others, because it also ends headings. */

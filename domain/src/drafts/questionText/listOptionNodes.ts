@@ -100,8 +100,11 @@ function continuesOptionRow({ options }: TextLine, next: TextLine): boolean {
 function decideFromStyles(line: TextLine, firstChild: TextLine, getUsage: GetStyleUsage): boolean {
   const parentShare = getUsage(line).questionShare;
   const childShare = getUsage(firstChild).questionShare;
-  if (line.marker !== undefined && line.marker.style === firstChild.marker?.style) {
-    return childShare <= parentShare || childShare < QUESTION_STYLE_SHARE;
+  if (line.marker !== undefined && line.headingStyle === undefined) {
+    // Numbers in a style of their own, as below `A. Vehicle`, are more often those of questions.
+    const hasOwnNumbers =
+      firstChild.marker?.kind === 'number' && firstChild.marker.style !== line.marker.style;
+    return childShare <= parentShare || (childShare < QUESTION_STYLE_SHARE && !hasOwnNumbers);
   }
   if (childShare >= QUESTION_STYLE_SHARE) {
     return false;
@@ -109,7 +112,7 @@ function decideFromStyles(line: TextLine, firstChild: TextLine, getUsage: GetSty
   if (line.headingStyle !== undefined) {
     return parentShare >= QUESTION_STYLE_SHARE && firstChild.marker !== undefined;
   }
-  if (line.marker !== undefined || hasBoxMarker(firstChild)) {
+  if (hasBoxMarker(firstChild)) {
     return true;
   }
   if (parentShare !== childShare) {

@@ -10,7 +10,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/^(\d)\uFE0F?\u20E3/g, '$1.'],
   [/\|(?:_{1,4}\|)+|（ {4,}）|click (?:or tap )?here to enter text\.?/gi, BLANK],
   [/click (?:or tap|here) to enter a date\.?/gi, DATE_BLANK],
-  [/[_＿](?: ?[_＿])+|\.(?: ?\.){3,}|…[….]+/g, BLANK],
+  [/[_＿](?: ?[_＿])+|\.(?! \.{4})(?: ?\.){3,}|…[….]+/g, BLANK],
   [/___ ?[/.] ?___ ?[/.] ?(?:20)?___/g, DATE_BLANK],
   [/___(?: ?[-:] ?___)+/g, BLANK],
   [/[ \t]{2,}/g, GAP],
@@ -24,6 +24,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/^\* (\d{1,3}\.) /g, '$1 *'],
   // A typed letter O is a radio button after a label or a gap.
   [/(?<=^|[?:] )[Oo](?= [^\t]{1,60}\t[Oo] )|(?<=\t)[Oo](?= \S)/g, RADIO],
+  [/(?<=[?:] )O(?= [^?]{1,60} O )|(?<=[?:] O [^?]{1,200} )O(?= \S)/g, RADIO],
 ];
 
 const MARKDOWN_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [

@@ -33,6 +33,12 @@ test.each([
   ['slashes', 'Which drink? Green tea / Coffee'],
   ['a row of slashes', 'Which drink?\nGreen tea / Coffee'],
   ['an options line', 'Which drink?\nOptions: Green tea, Coffee'],
+  ['a typed O on each line', 'Which drink?\nO Green tea\nO Coffee'],
+  ['an underscore on each line', 'Which drink?\n_ Green tea\n_ Coffee'],
+  ['typed radio buttons without gaps', 'Which drink? O Green tea O Coffee'],
+  ['letters without punctuation', 'Which drink?\na Green tea\nb Coffee'],
+  ['settings', 'Which drink?\nType: Dropdown\nRequired: No\nOptions:\n- Green tea\n- Coffee'],
+  ['a bulleted setting', 'Which drink?\n- Type: Multiple choice\n- Green tea\n- Coffee'],
   ['a Markdown task list', '**Which drink?**\n   - [ ] Green tea\n   - [ ] Coffee'],
 ])('reads options written with %s', (_style, questionText) => {
   const form = parseLines('1. Name', `2. ${questionText}`, '3. Comments');
@@ -49,6 +55,8 @@ test.each([
   'Address (street, city, zip)',
   'Links (e.g. blog, portfolio)',
   'Signature (parent/guardian)',
+  'Upload your ticket (scan or screenshot)',
+  'Describe the bag (size, colour, brand)',
 ])('finds no options in "%s"', (label) => {
   expect(listContents(parseLines('1. Name', `2. ${label}`))).toEqual([['Name'], [label]]);
 });
@@ -117,4 +125,91 @@ test.each(['If yes, which?', 'Which?'])('reads %j after the last option as a que
   const form = parseLines(`Pets? ☐ Yes ☐ No ${label} ____`);
 
   expect(listContents(form)).toEqual([['Pets?', 'Yes', 'No'], [label]]);
+});
+
+test.each([
+  ['Sex: Male Female', ['Sex', 'Male', 'Female']],
+  ['Insured? Yes No N/A', ['Insured?', 'Yes', 'No', 'N/A']],
+  ['Food?\nVery Good Fair Poor', ['Food?', 'Very Good', 'Fair', 'Poor']],
+])('reads the familiar options of %j without separators', (text, expected) => {
+  expect(listContents(parseLines('1. Name', `2. ${text}`))).toEqual([['Name'], expected]);
+});
+
+test.each(['Bus/tram', 'Car, as a passenger'])(
+  'keeps the first indented option %j whole',
+  (option) => {
+    const form = parseLines('1. How do you travel?', `    ${option}`, '    Bicycle');
+
+    expect(form.questions[0].options).toEqual([option, 'Bicycle']);
+  },
+);
+
+test('reads lower-case options after a typed o', () => {
+  const form = parseLines('1. Drink', 'o tea', 'o coffee');
+
+  expect(listContents(form)).toEqual([['Drink', 'tea', 'coffee']]);
+});
+
+test('keeps options that each have a long list in parentheses', () => {
+  const options = ['Fruit (Apple, Pear, Plum, Fig)', 'Nuts (Pecan, Almond, Cashew, Hazel)'];
+
+  const form = parseLines('Which snack?', ...options.map((option) => `- ${option}`));
+
+  expect(form.questions[0].options).toEqual(options);
+});
+
+test('keeps "Other, specify" whole in a list with commas', () => {
+  const form = parseLines('1. Drink (Tea, Coffee, Other, specify)');
+
+  expect(form.questions[0].options).toEqual(['Tea', 'Coffee', 'Other, specify']);
+});
+
+test('keeps a list with commas in the label if the form marks its options', () => {
+  const form = parseLines('1. Vehicle (make, model)', '2. Fuel', 'a) Petrol', 'b) Diesel');
+
+  expect(listContents(form)).toEqual([['Vehicle (make, model)'], ['Fuel', 'Petrol', 'Diesel']]);
+});
+
+test('keeps a list with commas in the label if a blank follows it', () => {
+  const form = parseLines('Vehicle (Make, Model): ____');
+
+  expect(listContents(form)).toEqual([['Vehicle (Make, Model)']]);
+});
+
+test('reads an unmarked phrase after Yes and No as an option in a form without headings', () => {
+  const form = parseLines('1. Do you drive?', 'Yes', 'No', 'Only at work', '2. Town');
+
+  expect(form.questions[0].options).toEqual(['Yes', 'No', 'Only at work']);
+});
+
+test('reads an unmarked phrase after Yes and No as a heading in a form with headings', () => {
+  const form = parseLines(
+    'Survey',
+    'Travel',
+    '1. Do you drive?',
+    'Yes',
+    'No',
+    'Final thoughts',
+    '2. Comments',
+  );
+
+  expect(form.questions[1].sectionTitle).toBe('Final thoughts');
+});
+
+test('reads unmarked weekdays as options', () => {
+  const form = parseLines('Name', 'Shift', 'Monday', 'Friday', 'Employer');
+
+  expect(listContents(form)).toEqual([['Name'], ['Shift', 'Monday', 'Friday'], ['Employer']]);
+});
+
+test('does not join long indented options in wrapped text', () => {
+  const options = ['The ticket machine did not accept my bank card', 'Nobody was at the desk'];
+
+  const form = parseLines(
+    '1. What went wrong when you last tried to buy a',
+    '   ticket?',
+    ...options.map((option) => `   ${option}`),
+  );
+
+  expect(form.questions[0].options).toEqual(options);
 });

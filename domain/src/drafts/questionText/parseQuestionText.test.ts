@@ -30,6 +30,32 @@ describe('layout', () => {
     expect(listContents(form)).toEqual([['Name'], ['Born'], ['Sex', 'M', 'F'], ['Weight (kg)']]);
   });
 
+  test('splits a row of field names that each end with a colon', () => {
+    const form = parseLines('Name: ____', 'Home phone: Work phone:');
+
+    expect(listContents(form)).toEqual([['Name'], ['Home phone'], ['Work phone']]);
+  });
+
+  test('keeps the period of a label before a dotted blank', () => {
+    expect(listContents(parseLines('Name the dog. ........'))).toEqual([['Name the dog.']]);
+  });
+
+  test('keeps the Portuguese article at the start of adjacent lines', () => {
+    const form = parseLines('O seu nome: ____', 'O seu cargo: ____');
+
+    expect(listContents(form)).toEqual([['O seu nome'], ['O seu cargo']]);
+  });
+
+  test('does not join a wrapped question to the full row of boxes above it', () => {
+    const form = parseLines(
+      'Transport: ☐ Bus ☐ Train ☐ Bicycle ☐ Car ☐ On foot',
+      'What would make it easier for you to reach the site',
+      'in the morning? ____',
+    );
+
+    expect(form.questions[0].options).toEqual(['Bus', 'Train', 'Bicycle', 'Car', 'On foot']);
+  });
+
   test('keeps a sentence that contains a blank together', () => {
     const form = parseLines('I, ________, agree to pay for all services.');
 
@@ -155,6 +181,18 @@ describe('headings', () => {
     const { questions } = parseLines('Survey', '1. Name', heading, '2. Destination');
 
     expect(questions.map((question) => question.sectionTitle)).toEqual([undefined, 'Your trip']);
+  });
+
+  test('reads numbered lines below a lettered heading as questions', () => {
+    const form = parseLines('A. Van', '1) Date', '2) Make', 'B. Load', '1) Origin', '2) Carrier');
+
+    expect(listContents(form)).toEqual([['Date'], ['Make'], ['Origin'], ['Carrier']]);
+  });
+
+  test('removes a two-level number before a lower-case label', () => {
+    const form = parseLines('1. You', '1.1 Name', '1.2 village', '1.3 Age');
+
+    expect(listContents(form)).toEqual([['Name'], ['village'], ['Age']]);
   });
 
   test('reads numbered lines above unnumbered fields as sections', () => {

@@ -14,6 +14,7 @@ import { readRequiredBullets } from './readRequiredBullets';
 import { findSubjectLine, removeEmailText } from './removeEmailText';
 import { removeFlattenedBullets } from './removeFlattenedBullets';
 import { removePageText } from './removePageText';
+import { restoreAsides } from './restoreAsides';
 import { splitCompoundLines } from './splitCompoundLines';
 import type { TextLine } from './textLine';
 
@@ -44,7 +45,7 @@ function classifyQuestionnaire(lines: TextLine[]): ClassifiedLine[] {
   const listLines = removeFlattenedBullets(readRequiredBullets(lines));
   const itemLines = splitCompoundLines(expandGrids(listLines));
   const questionLines = groupUnmarkedOptions(
-    attachAnswerLines(itemLines.map(extractInlineOptions)),
+    attachAnswerLines(restoreAsides(itemLines.map(extractInlineOptions))),
   );
   return classifyOutline(buildOutline(questionLines));
 }

@@ -1,6 +1,7 @@
 import { trim } from 'es-toolkit';
 import { findTypeHint } from './findTypeHint';
 import { normalizeGlyphs } from './normalizeGlyphs';
+import { punctuateMarkers } from './punctuateMarkers';
 import { readListMarker, type LastOrdinals } from './readListMarker';
 import type { TextLine } from './textLine';
 
@@ -27,13 +28,16 @@ export function splitSourceLines(text: string): string[] {
 
 export function readLines(sourceLines: string[]): TextLine[] {
   const hasQuotes = sourceLines.some((line) => QUOTE_PREFIX.test(line) && !COMPARISON.test(line));
+  const lines = sourceLines.map((line) => (hasQuotes ? line.replace(QUOTE_PREFIX, '') : line));
+  const texts = punctuateMarkers(
+    lines.map((line) => normalizeGlyphs(expandLigatures(line.trimStart()))),
+  );
   const lastOrdinals: LastOrdinals = new Map();
 
-  return sourceLines.map((sourceLine, sourceIndex) => {
-    const line = hasQuotes ? sourceLine.replace(QUOTE_PREFIX, '') : sourceLine;
+  return lines.map((line, sourceIndex) => {
     const content = line.trimStart();
     const indent = line.slice(0, -content.length).replaceAll('\t', TAB_SPACES).length;
-    const { text, headingStyle } = readHeading(normalizeGlyphs(expandLigatures(content)));
+    const { text, headingStyle } = readHeading(texts[sourceIndex] ?? '');
     const { marker, length: markerLength } = readListMarker(text, lastOrdinals) ?? {};
     if (marker !== undefined) {
       lastOrdinals.set(marker.style, marker.ordinal);
@@ -43,7 +47,7 @@ export function readLines(sourceLines: string[]): TextLine[] {
       text: text.slice(markerLength),
       indent,
       width: indent + content.length,
-      isQuoted: line !== sourceLine,
+      isQuoted: line !== sourceLines[sourceIndex],
       marker,
       headingStyle,
       options: [],

@@ -12,7 +12,7 @@ const QUESTION_NUMBER =
 /** `B2.` numbers a question within its section. Without punctuation, `A4 paper` is text. */
 const SECTION_QUESTION_NUMBER = /^[A-Z]\.?(\d{1,2})[a-z]?[.)]\s/;
 const NUMBER =
-  /^([#([（])?((?:\p{Nd}{1,2}\.){0,2})(\p{Nd}{1,3})[a-z]?([.°-]?[)\]）、．]\s?|\/ (?!\p{Nd})|[.:](?:-?\s|$|(?=\p{L}))| ?[-–—] (?!\p{Nd})|\t(?!\p{Nd})| (?=[\p{Lu}\p{Lo}¿]))/u;
+  /^([#([（])?((?:\p{Nd}{1,2}\.){0,2})(\p{Nd}{1,3})[a-z]?([.°-]?[)\]）、．]\s?|\/ (?!\p{Nd})|[.:](?:-?\s|$|(?=\p{L}))| ?[-–—] (?!\p{Nd})|\t(?!\p{Nd})| (?=[\p{Lu}\p{Lo}¿])|(?<=\.\d{1,2}) |(?<=[2-9]) (?=\d))/u;
 const CIRCLED_NUMBER = /^[①-⑳]\s?/;
 const LETTER =
   /^([([（]?)(\p{L}|[ivx]{2,5}|[IVX]{2,5})([.-]?[)\]）、．]\s?|\.(?:\s|$|(?<=[a-zA-Z]\.)(?=[\p{Lo}\d]))|-\s)/u;

@@ -23,6 +23,10 @@ const WRITTEN_ANSWER_LABEL =
   /\b(?:name|address|comments?|anything else|please (?:list|describe|explain))\b|^if (?:so|yes|not?)\b/i;
 const CHOICE_LABEL =
   /\b(?:gender|sex|race|ethnicity|size|method|mode|category|level|frequency|purpose of|select|choose)\b/i;
+const TIME_SLOT =
+  /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun|week)day|weekend|morning|afternoon|evening|night)s?\b/i;
+/** Several words in sentence case, without the period of a remark. */
+const OPTION_PHRASE = /^(?!Your |Thank)\S+(?: \p{Ll}[^\s.!]*)+$/u;
 const MAX_LOOKAHEAD_LINE_COUNT = 8;
 
 /** What the rest of the document does, which tells what the absence of a mark means. */
@@ -31,6 +35,8 @@ interface Conventions {
   marksWrittenAnswers: boolean;
   /** Options have a marker or an indent, so a line without one is not an option. */
   marksOptions: boolean;
+  /** Section headings have no formatting, so the line after a list can be one. */
+  hasPlainHeadings: boolean;
 }
 
 /** Returns the lines at the start of `run` that are the options of `question`: none, or several. */
@@ -42,7 +48,7 @@ export function selectOptionLines(
   if (run[0] === undefined || !hasSameIndent(question, run[1]) || !canHaveOptions(question)) {
     return [];
   }
-  if (conventions.marksOptions && !hasCueOrColon(question)) {
+  if (conventions.marksOptions && !hasCueOrColon(question) && question.marker?.kind !== 'number') {
     return [];
   }
   const scalePoints = takeWhile(run.slice(1), isNumberLine).map(({ text }) => text);
@@ -60,7 +66,17 @@ export function selectOptionLines(
   const candidates =
     isDelimited && !isNumericList ? run : takeWhile(run, (line) => !isField(question, line));
   const optionLines = trimAfterLastOption(candidates, isFamiliarList && !isNumericList);
-  return optionLines.length > 1 ? optionLines : [];
+  if (optionLines.length < 2) {
+    return [];
+  }
+  // Between two list items, `Former smoker` after `Yes` and `No` has no other possible role.
+  const canContinue = question.marker !== undefined && !conventions.hasPlainHeadings;
+  const laterLines = canContinue ? candidates.slice(optionLines.length) : [];
+  return [...optionLines, ...takeWhile(laterLines, isOptionPhrase)];
+}
+
+function isOptionPhrase({ text }: TextLine): boolean {
+  return isCommonOption(text) || (OPTION_PHRASE.test(text) && !isFieldName(text));
 }
 
 function isNumberLine({ text }: TextLine): boolean {
@@ -118,5 +134,10 @@ function trimAfterLastOption(run: TextLine[], isFamiliarList: boolean): TextLine
 }
 
 function isFamiliarOption(text: string): boolean {
-  return isCommonOption(text) || !/\p{L}/u.test(text) || /^[$£€]?\d+\b/.test(text);
+  return (
+    isCommonOption(text) ||
+    TIME_SLOT.test(text) ||
+    !/\p{L}/u.test(text) ||
+    /^[$£€]?\d+\b/.test(text)
+  );
 }

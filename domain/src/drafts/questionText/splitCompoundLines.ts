@@ -12,6 +12,7 @@ const FIELD_BOUNDARY =
 /** Inside `Required to answer. Single choice.` and `Pets? ☐ Yes ☐ No If yes, which?` */
 const CLAUSE_BOUNDARY =
   /(?<=^Required to answer\.) |(?<=\b(?:No|NO|N)\s?[☐○]?)\s(?=If (?:yes|no|so)\b)|(?<=[?:].{0,80}[☐○] ?\p{L}{1,4}) (?=¿?\p{Lu}[^☐○?]{0,40}\?\s?___)/u;
+const SPACE_AFTER_COLON = /(?<=:)\s/;
 const MAX_TRAILING_LABEL_LENGTH = 40;
 
 /** Gives each item its own line where one line holds several: `Name: ___ Date: ___`, `☐ A ☐ B`. */
@@ -60,8 +61,8 @@ function readItem(line: TextLine, text: string): TextLine {
 }
 
 function splitFields(line: TextLine): TextLine[] {
-  const cells = line.text.split(GAP);
-  const isCaptionRow = cells.every((cell) => isFieldName(cell) && !/[☐○?:]/.test(cell));
+  const cells = line.text.split(line.text.endsWith(':') ? SPACE_AFTER_COLON : GAP);
+  const isCaptionRow = cells.every((cell) => isFieldName(cell) && !/[☐○?_]|:./.test(cell));
   const [text = '', ...laterTexts] =
     cells.length > 1 && isCaptionRow ? cells : line.text.split(FIELD_BOUNDARY);
   if (!laterTexts.every(isFieldText)) {

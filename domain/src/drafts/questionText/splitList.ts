@@ -12,7 +12,7 @@ const FIRST_ORDINAL = new RegExp(
 /** In descending order of how certainly each one separates options. */
 const STRONG_SEPARATORS = [/\s?\|\s?/, /\s[/•·・]\s|／/, /\t/, /[;；]\s?/];
 /** These also occur inside options, so the one that yields the most items is the separator. */
-const WEAK_SEPARATORS = [/,\s(?:or )?|[，、،]/, /\//];
+const WEAK_SEPARATORS = [/,\s(?!(?:please )?specify)(?:or )?|[，、،]/, /\//];
 
 /** Splits `text` at each match of `separator` that is not in brackets. Parts are trimmed. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
