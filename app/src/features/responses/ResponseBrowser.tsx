@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useResponseCounts } from '../../responseFilters/useResponseCounts';
-import { QueryView, SidePane, spacing, useLayout } from '../../ui';
+import { QueryView, SidePane, spacing, Text, useLayout } from '../../ui';
 import { DeleteResponsesDialog } from './DeleteResponsesDialog';
 import { ResponseDetailPane } from './detail/ResponseDetailPane';
 import { ResponseStepper } from './detail/ResponseStepper';
@@ -93,6 +93,11 @@ export function ResponseBrowser(props: ResponseBrowserProps): ReactNode {
               onDelete={() => setIdToDelete(selectedResponse.id)}
             />
           )}
+          {pages.data?.responses.length === 0 && (
+            <Text variant="bodyLarge" color="onSurfaceVariant" style={styles.emptyDetail}>
+              No response selected
+            </Text>
+          )}
         </SidePane>
       )}
       <DeleteResponsesDialog
@@ -110,4 +115,5 @@ const styles = StyleSheet.create({
   shortHeader: { paddingTop: spacing.xs },
   listPane: { width: LIST_PANE_WIDTH, paddingTop: spacing.lg },
   detailPane: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  emptyDetail: { margin: 'auto' },
 });

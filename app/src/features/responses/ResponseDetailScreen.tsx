@@ -100,7 +100,7 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
             </>
           }
         />
-        <ScreenContent key={response.id}>
+        <ScreenContent key={response.id} style={styles.content}>
           <ResponseHeading response={response} version={version} />
           <View style={styles.answers}>
             <AnswerList response={response} definition={version.definition} />
@@ -120,5 +120,6 @@ function LoadedResponseScreen(props: LoadedResponseScreenProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  content: { maxWidth: 800 },
   answers: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.outlineVariant },
 }));

@@ -21,10 +21,11 @@ interface ResponseFilterBarProps {
 }
 
 export function ResponseFilterBar(props: ResponseFilterBarProps): ReactNode {
-  const { breakpoint, isCompact } = useLayout();
+  const { breakpoint, isCompact, isSmallPhone } = useLayout();
   const isSingleRow = breakpoint === 'medium';
   // The compact app bar has no subtitle, so the placeholder states the count.
-  const countPlaceholder = `Search ${formatCount(props.responseCount, 'response')}`;
+  const countLabel = formatCount(props.responseCount, 'response');
+  const countPlaceholder = isSmallPhone ? countLabel : `Search ${countLabel}`;
   return (
     <View style={isSingleRow ? styles.row : styles.column}>
       <View style={[styles.row, isSingleRow && styles.fill]}>

@@ -5,7 +5,7 @@ import { useAttachmentUri } from '../../storage/useAttachmentUri';
 import { createThemedStyles, lightColors, Notice, radii } from '../../ui';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
-const MAX_WIDTHS = { signature: 280, photo: 360 };
+const MAX_WIDTHS = { signature: 240, photo: 360 };
 
 interface AttachmentImageProps {
   kind: 'signature' | 'photo';

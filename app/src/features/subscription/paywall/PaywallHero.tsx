@@ -53,7 +53,8 @@ export function PaywallHero(): ReactNode {
           Put your form on the front desk.
         </Text>
         <Text variant={variants.message} style={styles.text}>
-          Building and publishing forms is free.{'\n'}Pro lets people fill them in.
+          Building and publishing forms is free.{isSmallPhone ? ' ' : '\n'}Pro lets people fill them
+          in.
         </Text>
       </View>
       {isExpanded ? (
@@ -61,7 +62,7 @@ export function PaywallHero(): ReactNode {
       ) : (
         <Tiles
           rows={isCompact ? PANE_TILES.map((row) => row.slice(-1)) : PANE_TILES}
-          tileSize={44}
+          tileSize={isShort ? 36 : 44}
         />
       )}
     </View>

@@ -31,14 +31,17 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isCompact, isShort } = useLayout();
+  const { isCompact, isShort, isSmallPhone } = useLayout();
   return (
     <Screen>
       <AppBar onBack={navigation.goBack} />
-      <ScreenContent isNarrow style={styles.content}>
+      <ScreenContent isNarrow style={[styles.content, isShort && styles.shortContent]}>
         {!isCompact && !isShort && <AppLogo size={56} />}
         <View style={styles.header}>
-          <Text variant="headlineLarge" headingLevel={1}>
+          <Text
+            variant={isShort || isSmallPhone ? 'headlineMedium' : 'headlineLarge'}
+            headingLevel={1}
+          >
             {title}
           </Text>
           <Text variant="bodyLarge" color="onSurfaceVariant">
@@ -58,6 +61,7 @@ export function SignInLayout({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.md },
+  shortContent: { gap: spacing.xxs },
   header: { gap: spacing.xs, marginBottom: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.xs },
   bottomFooter: { marginTop: 'auto' },
