@@ -1,5 +1,5 @@
 import { CHOICE_INSTRUCTION, isCommonOption } from './englishVocabulary';
-import { BLANK, type TextLine } from './textLine';
+import { BLANK, hasBoxMarker, type TextLine } from './textLine';
 
 /** A question mark, unless it is in parentheses at the end, as in `Friend (who?)`. */
 const QUESTION_MARK = /[?？؟](?!\))/;
@@ -44,7 +44,7 @@ export function hasQuestionCue(line: TextLine): boolean {
     hasRequiredMark(line) ||
     hasChoiceHint(line) ||
     hasPrintedOptions(line) ||
-    (hasAnswerSpace(line) && !isCommonOption(line.text))
+    (hasAnswerSpace(line) && !hasBoxMarker(line) && !isCommonOption(line.text))
   );
 }
 

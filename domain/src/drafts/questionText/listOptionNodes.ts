@@ -99,7 +99,11 @@ function continuesOptionRow({ options }: TextLine, next: TextLine): boolean {
 
 function decideFromStyles(line: TextLine, firstChild: TextLine, getUsage: GetStyleUsage): boolean {
   const parentShare = getUsage(line).questionShare;
-  const childShare = getUsage(firstChild).questionShare;
+  const { questionShare: childShare, cueShare, hasCommonOptions } = getUsage(firstChild);
+  const isOptionStyle = hasCommonOptions && cueShare === 0;
+  if (isOptionStyle && parentShare > 0) {
+    return true;
+  }
   if (line.marker !== undefined && line.headingStyle === undefined) {
     // Numbers in a style of their own, as below `A. Vehicle`, are more often those of questions.
     const hasOwnNumbers =

@@ -15,6 +15,8 @@ export interface StyleUsage {
   isPunctuated: boolean;
   /** The fraction of the lines with a question mark, a blank, a colon or a similar cue. */
   cueShare: number;
+  /** Whether several of the lines are familiar options, such as `Yes` and `No`. */
+  hasCommonOptions: boolean;
   /** Whether no two of the lines are adjacent, as with headings. */
   isAlwaysIsolated: boolean;
 }
@@ -56,6 +58,7 @@ function measureUsage(nodes: OutlineNode[], listItems: Set<OutlineNode>): StyleU
     questionShare: getShare(nodes, isRecognizableQuestion),
     isPunctuated: punctuatedShare > 0 && punctuatedShare >= bareShare,
     cueShare: getShare(nodes, (node) => hasCueOrColon(node.line)),
+    hasCommonOptions: leafLines.filter((line) => isCommonOption(line.text)).length > 1,
     isAlwaysIsolated: !nodes.some((node) => listItems.has(node)),
   };
 }

@@ -213,3 +213,21 @@ test('does not join long indented options in wrapped text', () => {
 
   expect(form.questions[0].options).toEqual(options);
 });
+
+test('reads boxes that each have a blank as options', () => {
+  const form = parseLines('Name ____', 'Reported to', '☐ Manager ____', '☐ Police ____');
+
+  expect(listContents(form)).toEqual([['Name'], ['Reported to', 'Manager', 'Police']]);
+});
+
+test('splits two yes/no questions that share a line', () => {
+  const form = parseLines('Any pets? ☐ Yes ☐ No Any children? ☐ Yes ☐ No');
+
+  expect(form.questions.map((question) => question.label)).toEqual(['Any pets?', 'Any children?']);
+});
+
+test('reads field names as options if their style marks other options', () => {
+  const form = parseLines('Remote?', '- Yes', '- No', 'Accounts', '- Email', '- Phone');
+
+  expect(listContents(form)).toContainEqual(['Accounts', 'Email', 'Phone']);
+});

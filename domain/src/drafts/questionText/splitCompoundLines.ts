@@ -11,7 +11,7 @@ const FIELD_BOUNDARY =
   /(?<=___(?: ?\*)?(?: \p{Ll}{1,5})?)[,;]?\s(?=\*?[\p{Lu}\p{Lo}\p{Nd}¿]|[\p{L} -]{1,40}[:?])|(?<=___)(?=[\p{Lu}\p{Lo}][^_]{1,30}(?:___|$))|(?<=[:：]|[☐○][^\t]{1,40})\t(?=[^\t☐○:：_]{1,40}[:：])/u;
 /** Inside `Required to answer. Single choice.` and `Pets? ☐ Yes ☐ No If yes, which?` */
 const CLAUSE_BOUNDARY =
-  /(?<=^Required to answer\.) |(?<=\b(?:No|NO|N)\s?[☐○]?)\s(?=If (?:yes|no|so)\b)|(?<=[?:].{0,80}[☐○] ?\p{L}{1,4}) (?=¿?\p{Lu}[^☐○?]{0,40}\?\s?___)/u;
+  /(?<=^Required to answer\.) |(?<=\b(?:No|NO|N)\s?[☐○]?)\s(?=If (?:yes|no|so)\b)|(?<=[?:].{0,80}[☐○] ?\p{L}{1,4}) (?=¿?\p{Lu}[^☐○?]{0,40}\?\s?___)|(?<=[☐○] ?(?:No|NO|N|Female|F)) (?=\p{Lu}[^☐○]{0,60}[?:])/u;
 const SPACE_AFTER_COLON = /(?<=:)\s/;
 const MAX_TRAILING_LABEL_LENGTH = 40;
 
