@@ -26,17 +26,16 @@ Reflect.deleteProperty(Array, 'fromAsync');
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+jest.spyOn(console, 'error').mockImplementation();
+jest.spyOn(console, 'warn').mockImplementation();
+
 beforeEach(() => {
   // Real queries settle outside `act`, as on a device. Tests wait for results with `findBy`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.spyOn(console, 'error').mockImplementation();
-  jest.spyOn(console, 'warn').mockImplementation();
 });
 
 afterEach(() => {
   const errors = jest.mocked(console.error).mock.calls.map((call) => format(...call));
-  jest.mocked(console.error).mockRestore();
-  jest.mocked(console.warn).mockRestore();
   jest.useRealTimers();
   // The presets' mocks would retain the arguments of every call.
   jest.clearAllMocks();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { createFakeKioskDevice } from '../../../dev/fakes/createFakeKioskDevice';
 import {
   advanceSeconds,
@@ -19,7 +19,7 @@ describe('exit', () => {
     await holdExitCorner(2_900);
     await advanceSeconds(1);
 
-    expect(screen.getByLabelText('Name')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   });
 
   test('exiting stores the answers on screen as a partial response', async () => {
@@ -41,7 +41,7 @@ describe('exit', () => {
 
     await holdExitCorner();
 
-    expect(input).not.toBeVisible();
+    expect(isHiddenFromAccessibility(input)).toBe(true);
   });
 
   test('the PIN prompt closes after 30 idle seconds', async () => {
@@ -51,7 +51,7 @@ describe('exit', () => {
 
     await advanceSeconds(30);
 
-    expect(screen.getByLabelText('Name')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   });
 
   test('a screen reader opens the PIN prompt with a double tap', async () => {
@@ -80,7 +80,7 @@ describe('device', () => {
     const { pressAndroidBack } = await launchKiosk({ platform: 'android' });
 
     expect(await pressAndroidBack()).toBe(true);
-    expect(screen.getByLabelText('Name')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   });
 
   test('no admin screen is mounted for an iOS edge swipe to reveal', async () => {

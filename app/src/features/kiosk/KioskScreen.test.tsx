@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { buildDefinition, buildQuestion } from '../../../../domain/test/builders';
 import { createTestConnection } from '../../../test/createTestServices';
@@ -60,11 +60,11 @@ describe('between respondents', () => {
     const input = screen.getByDisplayValue('Ada');
 
     await advanceSeconds(20);
-    expect(input).not.toBeVisible();
+    expect(isHiddenFromAccessibility(input)).toBe(true);
 
     await pressControl('I’m still here');
     await advanceSeconds(15);
-    expect(input).toBeVisible();
+    expect(isHiddenFromAccessibility(input)).toBe(false);
   });
 
   test('the answers are hidden while the app is in the background', async () => {
@@ -74,7 +74,7 @@ describe('between respondents', () => {
 
     await changeAppState('background');
 
-    expect(input).not.toBeVisible();
+    expect(isHiddenFromAccessibility(input)).toBe(true);
   });
 
   test('Start over stores a partial response', async () => {
