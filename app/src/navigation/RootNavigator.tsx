@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { usePeriodicRetention } from '../features/backup/retention/usePeriodicRetention';
+import { usePeriodicDraftPurge } from '../features/drafting/recent/usePeriodicDraftPurge';
 import { KioskModeSwitch } from '../features/kiosk/KioskModeSwitch';
 import { useEntitlementSync } from '../entitlement/useEntitlementSync';
 import { usePreferences } from '../queries/usePreferences';
@@ -12,6 +13,7 @@ export function RootNavigator(): ReactNode {
   const { appearance } = usePreferences();
   useEntitlementSync();
   usePeriodicRetention();
+  usePeriodicDraftPurge();
   return (
     <ThemeProvider appearance={appearance}>
       <OverlayExitProvider>
