@@ -9,6 +9,8 @@ const preferencesSchema = z.object({
   deviceName: z.string().default(''),
   /** While it is set, the app shows only the kiosk. */
   activeKioskFormId: z.string().nullable().default(null),
+  /** Set by a deletion until the database file has been rebuilt. */
+  isRebuildPending: z.boolean().default(false),
   isCloudAiEnabled: z.boolean().default(false),
   hasAndroidModelConsent: z.boolean().default(false),
   lastBackupAt: z.number().nullable().default(null),

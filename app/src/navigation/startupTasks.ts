@@ -3,8 +3,7 @@ import { purgeExpiredDrafts } from '../features/drafting/recent/purgeExpiredDraf
 import { closeKioskWithoutPin, recoverKioskResponses } from '../features/kiosk/restartRecovery';
 import type { AppServices } from '../services/AppServices';
 import { deleteOrphanedAttachments } from '../storage/attachments';
-import { truncateWriteAheadLog } from '../storage/purgeDeletedData';
-import { clearTemporaryDirectory } from '../storage/temporaryFiles';
+import { completePendingPurge } from '../storage/purgeDeletedData';
 
 /** The tasks run in this order before the first screen appears. */
 export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
@@ -13,6 +12,5 @@ export const STARTUP_TASKS: ((services: AppServices) => Promise<unknown>)[] = [
   purgeExpiredDrafts,
   runRetention,
   deleteOrphanedAttachments,
-  ({ database }) => truncateWriteAheadLog(database),
-  ({ files }) => clearTemporaryDirectory(files),
+  completePendingPurge,
 ];

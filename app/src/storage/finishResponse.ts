@@ -73,9 +73,7 @@ async function storeResponse(
     await writeAttachment(storage.files, attachmentPath, renderSignaturePng(strokes));
   }
   await saveResponse(storage.database, response);
-  if (Object.keys(pendingResponse.inputs).length > response.answers.length) {
-    await purgeDroppedInputs(storage, pendingResponse, response.answers);
-  }
+  await purgeDroppedInputs(storage, pendingResponse, response.answers);
 }
 
 /** Runs after the commit, so a failure is only logged. The next launch repeats both steps. */

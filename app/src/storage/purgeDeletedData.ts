@@ -1,40 +1,62 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../database/createDatabase';
+import { getPreferences, updatePreferences } from '../database/preferences';
 import { logError } from '../logError';
 import { deleteAttachments } from './attachments';
 import type { Storage } from './Storage';
 import { clearTemporaryDirectory } from './temporaryFiles';
 
-/** Bounds the time and the memory that a rebuild adds to a deletion. */
-const MAX_REBUILD_BYTE_COUNT = 32_000_000;
+// `secure_delete` zeroes deleted rows, but not their earlier pages in the write-ahead log, nor the
+// stale copies that SQLite leaves when it rebalances pages. Only a rebuild (VACUUM) removes those.
 
-/** `secure_delete` zeroes deleted rows, but the write-ahead log keeps their earlier pages. */
+/** Rebuilding a larger database takes seconds, so it waits for the next launch. */
+const MAX_IMMEDIATE_REBUILD_BYTE_COUNT = 32_000_000;
+
 export async function truncateWriteAheadLog(database: Queryable): Promise<void> {
   await database.run(sql`pragma wal_checkpoint(TRUNCATE)`);
 }
 
 /**
  * Removes what a committed deletion leaves in files. A failure is only logged, because the rows
- * are already deleted and the next launch or deletion repeats each step.
+ * are already deleted and the next launch repeats each step.
  */
-export async function purgeDeletedData(
-  { database, files }: Storage,
-  attachmentPaths: string[],
-): Promise<void> {
-  const logFailure = (error: unknown): void => logError('Purging deleted data failed', error);
-  await rebuildSmallDatabase(database).catch(logFailure);
-  await truncateWriteAheadLog(database).catch(logFailure);
-  await deleteAttachments(files, attachmentPaths).catch(logFailure);
-  await clearTemporaryDirectory(files).catch(logFailure);
+export async function purgeDeletedData(storage: Storage, attachmentPaths: string[]): Promise<void> {
+  await deleteAttachments(storage.files, attachmentPaths).catch(logFailure);
+  await rebuildOrDefer(storage.database).catch(logFailure);
+  await clearTransientFiles(storage);
 }
 
-/** `secure_delete` misses the stale copies of rows that SQLite leaves when it rebalances pages. */
-async function rebuildSmallDatabase(database: Queryable): Promise<void> {
+/** Runs at launch, and completes a purge that was deferred or interrupted. */
+export async function completePendingPurge(storage: Storage): Promise<void> {
+  await rebuildIfPending(storage.database).catch(logFailure);
+  await clearTransientFiles(storage);
+}
+
+async function rebuildOrDefer(database: Queryable): Promise<void> {
+  await updatePreferences(database, { isRebuildPending: true });
   const [row] = await database.values<[number]>(sql`
     select (page_count - freelist_count) * page_size
     from pragma_page_count, pragma_freelist_count, pragma_page_size`);
-  if (row === undefined || row[0] > MAX_REBUILD_BYTE_COUNT) {
-    return;
+  if (row !== undefined && row[0] <= MAX_IMMEDIATE_REBUILD_BYTE_COUNT) {
+    await database.run(sql`vacuum`);
+    await updatePreferences(database, { isRebuildPending: false });
   }
-  await database.run(sql`vacuum`);
+}
+
+async function rebuildIfPending(database: Queryable): Promise<void> {
+  const { isRebuildPending } = await getPreferences(database);
+  if (isRebuildPending) {
+    // The flag is cleared first, so that a rebuild that exhausts memory cannot stop every launch.
+    await updatePreferences(database, { isRebuildPending: false });
+    await database.run(sql`vacuum`);
+  }
+}
+
+async function clearTransientFiles({ database, files }: Storage): Promise<void> {
+  await truncateWriteAheadLog(database).catch(logFailure);
+  await clearTemporaryDirectory(files).catch(logFailure);
+}
+
+function logFailure(error: unknown): void {
+  logError('Purging deleted data failed', error);
 }
