@@ -26,9 +26,14 @@ test('sample forms', async ({ page }) => {
   await forms.getCard('Café feedback').waitFor();
   await captureScene(page, 'forms-list');
 
-  await forms.tapControl('More actions: Visitor sign-in');
-  await captureScene(page, 'forms-menu');
+  // A new column count remounts the cards. Unlike Escape, a backdrop tap draws no focus ring.
+  async function reopenMenu() {
+    await page.touchscreen.tap(1, 1);
+    await forms.tapControl('More actions: Visitor sign-in');
+  }
+  await captureScene(page, 'forms-menu', { onResize: reopenMenu });
 
+  await reopenMenu();
   await forms.tapControl('Delete', 'menuitem');
   await setQueryParameter(page, 'sqlError', '^delete');
   await forms.tapControl('Delete form');
