@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   texts: { maxWidth: '100%', alignItems: 'center', gap: spacing.xs },
   title: { textAlign: 'center' },
   message: { maxWidth: 340, textAlign: 'center' },
-  wideMessage: { maxWidth: 420 },
+  wideMessage: { maxWidth: 380 },
   action: { minWidth: 200 },
 });

@@ -17,7 +17,7 @@ export function RetentionPreviewCard(props: RetentionPreviewCardProps): ReactNod
   const cutoffDate = getLocalDate(cutoff, clock.getUtcOffsetMinutes());
   return (
     <SummaryCard
-      shape="toggle"
+      shape="lines"
       title={`Keeps the last ${formatCount(policy.retentionDays, 'day')}`}
       description={`Currently from ${formatDate(cutoffDate)}`}
       note="Older responses are deleted, with their signatures and photos, whenever the app is open, even in the kiosk. Backups and exports that you’ve shared keep their copies."
