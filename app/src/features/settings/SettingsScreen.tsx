@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { useAppNavigation } from '../../navigation/routes';
-import { AppBar, Screen, ScreenContent, spacing, Text } from '../../ui';
+import { AppBar, Screen, ScreenContent, ScreenIntro, spacing, Text } from '../../ui';
 import { AppearanceSection } from './AppearanceSection';
 import { DeleteAllDataSection } from './DeleteAllDataSection';
 
@@ -19,9 +19,7 @@ export function SettingsScreen(props: SettingsScreenProps): ReactNode {
     <Screen background="background">
       <AppBar onBack={navigation.goBack} />
       <ScreenContent isNarrow style={styles.content}>
-        <Text variant="headlineLarge" headingLevel={1}>
-          Settings
-        </Text>
+        <ScreenIntro title="Settings" />
         {props.subscriptionSection}
         <AppearanceSection />
         {props.draftingSection}

@@ -6,7 +6,7 @@ import { useLayout } from './useLayout';
 
 interface ScreenIntroProps {
   title: string;
-  message?: string;
+  message?: ReactNode;
   badge?: ReactNode;
 }
 

@@ -13,7 +13,7 @@ import { radii, ScrollArea, spacing, useAnnouncement } from '../../../ui';
 
 const DIALOG_WIDTH = 520;
 const SHORT_DIALOG_WIDTH = 600;
-const TABLET_TITLE_SCALE = 0.8;
+const REDUCED_TITLE_SCALE = 0.8;
 
 interface IdleWarningProps {
   remainingSeconds: number;
@@ -47,7 +47,7 @@ export function IdleWarning(props: IdleWarningProps): ReactNode {
               <KioskText
                 variant="question"
                 headingLevel={1}
-                scale={isTablet ? TABLET_TITLE_SCALE : 1}
+                scale={isTablet || layout.isSmallPhone ? REDUCED_TITLE_SCALE : 1}
                 isCentered={!layout.isShort}
               >
                 {title}

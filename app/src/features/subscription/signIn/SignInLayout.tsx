@@ -8,8 +8,8 @@ import {
   Button,
   Screen,
   ScreenContent,
+  ScreenIntro,
   spacing,
-  Text,
   useLayout,
   type ButtonProps,
 } from '../../../ui';
@@ -31,22 +31,14 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isCompact, isShort, isSmallPhone } = useLayout();
+  const { isCompact, isShort } = useLayout();
   return (
     <Screen>
       <AppBar onBack={navigation.goBack} />
       <ScreenContent isNarrow style={[styles.content, isShort && styles.shortContent]}>
         {!isCompact && !isShort && <AppLogo size={56} />}
         <View style={styles.header}>
-          <Text
-            variant={isShort || isSmallPhone ? 'headlineMedium' : 'headlineLarge'}
-            headingLevel={1}
-          >
-            {title}
-          </Text>
-          <Text variant="bodyLarge" color="onSurfaceVariant">
-            {message}
-          </Text>
+          <ScreenIntro title={title} message={message} />
         </View>
         {children}
         <FailureNotice title="Can’t sign in now" failure={failure} />
@@ -62,7 +54,7 @@ export function SignInLayout({
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.md },
   shortContent: { gap: spacing.xxs },
-  header: { gap: spacing.xs, marginBottom: spacing.sm },
+  header: { marginBottom: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.xs },
   bottomFooter: { marginTop: 'auto' },
 });

@@ -37,6 +37,7 @@ export function NpsInput(props: InputProps<ScaleQuestion>): ReactNode {
                 style={[
                   boxStyles.box,
                   styles.cell,
+                  (layout.isShort || layout.isSmallPhone) && styles.shortCell,
                   layout.isExpanded && styles.tallCell,
                   isSelected && styles.selectedCell,
                 ]}
@@ -62,8 +63,9 @@ export function NpsInput(props: InputProps<ScaleQuestion>): ReactNode {
   );
 }
 
-const useStyles = createRendererStyles(({ theme }) => ({
+const useStyles = createRendererStyles(({ theme, metrics }) => ({
   cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  shortCell: { minHeight: metrics.touchTarget },
   tallCell: { minHeight: 120, marginVertical: spacing.sm },
   selectedCell: { marginVertical: 0, borderColor: theme.accent, backgroundColor: theme.accent },
 }));
