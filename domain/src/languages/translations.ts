@@ -13,7 +13,6 @@ const translationSchema = z.record(
 export type Translation = z.infer<typeof translationSchema>;
 
 export const translationsSchema = z.partialRecord(languageCodeSchema, translationSchema);
-export type Translations = z.infer<typeof translationsSchema>;
 
 /** Falls back to `sourceText` if the translation is missing. An empty source stays empty. */
 export function translateText(

@@ -1,6 +1,6 @@
 import { isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { buildDefinition, buildQuestion } from '../../../../domain/test/builders';
+import { buildQuestion } from '../../../../domain/test/builders';
 import { createTestConnection } from '../../../test/createTestServices';
 import {
   advanceSeconds,

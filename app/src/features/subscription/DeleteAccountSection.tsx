@@ -5,7 +5,7 @@ import { ConfirmDialog, Icon, ListRow, ListSection, useSnackbar } from '../../ui
 import { deleteAccount } from './accountOperations';
 import { FailureNotice } from './FailureNotice';
 import { findRequestFailure } from './requestFailure';
-import { useAccount } from './useAccount';
+import { useAccount } from '../../queries/useAccount';
 
 export function DeleteAccountSection(): ReactNode {
   const services = useServices();

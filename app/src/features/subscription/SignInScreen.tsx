@@ -6,7 +6,7 @@ import { useServices } from '../../services/useServices';
 import { TextField } from '../../ui';
 import { findRequestFailure } from './requestFailure';
 import { SignInLayout } from './signIn/SignInLayout';
-import { useAccount } from './useAccount';
+import { useAccount } from '../../queries/useAccount';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { authProvider } = useServices();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Notice } from '../../../ui';
-import { useAccount } from '../../subscription/useAccount';
+import { useAccount } from '../../../queries/useAccount';
 
 export function CloudSignInNotice(): ReactNode {
   const navigation = useAppNavigation();

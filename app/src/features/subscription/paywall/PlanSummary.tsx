@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services/useServices';
 import { Notice, Skeleton, SkeletonBlock, spacing, Text } from '../../../ui';
-import { useAccount } from '../useAccount';
+import { useAccount } from '../../../queries/useAccount';
 import { useProDescription } from '../useProDescription';
 
 /** The subscription's state, and the price unless it is paid for. */

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/useServices';
 import { Button, ConfirmDialog, ListRow, spacing } from '../../../ui';
 import { signOut } from '../accountOperations';
-import { useAccount } from '../useAccount';
+import { useAccount } from '../../../queries/useAccount';
 
 export function AccountRow(): ReactNode {
   const services = useServices();
