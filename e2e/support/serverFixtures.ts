@@ -21,7 +21,7 @@ export const test = baseTest.extend({
       queryParameters: { pro: 'server', apiPort: new URL(serverProcess.url).port },
     });
     await page.close();
-    await serverProcess.stop();
+    await serverProcess.stopProcess();
     await inbox.close();
     await dropTestDatabase(databaseUrl);
   },

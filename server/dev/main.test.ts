@@ -9,7 +9,7 @@ const test = baseTest
       cwd: import.meta.dirname,
       env: { PORT: '0', DATABASE_URL: databaseUrl },
     });
-    onCleanup(serverProcess.stop);
+    onCleanup(serverProcess.stopProcess);
     return serverProcess;
   })
   .extend('api', ({ serverProcess }) => createTestClient(serverProcess.url));
@@ -24,7 +24,7 @@ test.for([
   ['http://localhost:5173', 'http://localhost:5173'],
   ['https://example.com', undefined],
 ])('the development server answers origin %s with %s', async ([origin, expected], { api }) => {
-  const { headers } = await api.send('GET', '/plan', { headers: { origin } });
+  const { headers } = await api.sendRequest('GET', '/plan', { headers: { origin } });
 
   expect(headers['access-control-allow-origin']).toBe(expected);
 });

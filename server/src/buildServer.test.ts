@@ -3,7 +3,7 @@ import { test } from '../test/fixtures';
 import { runDuringOutage } from '../test/testDatabase';
 
 test('GET /health gives 503 while the database is down', async ({ api, databaseUrl }) => {
-  const response = await runDuringOutage(databaseUrl, () => api.send('GET', '/health'));
+  const response = await runDuringOutage(databaseUrl, () => api.sendRequest('GET', '/health'));
 
   expect(response).toMatchObject({ status: 503, body: { error: 'database_unavailable' } });
 });
@@ -30,20 +30,20 @@ test.for([
   ['malformed JSON', 400, '{"email":'],
   ['a body over 32 KiB', 413, { email: 'x'.repeat(32 * 1024) }],
 ])('%s gives %d', async ([, status, body], { api }) => {
-  const response = await api.send('POST', '/sign-in-codes', { body });
+  const response = await api.sendRequest('POST', '/sign-in-codes', { body });
 
   expect(response).toMatchObject({ status, body: { error: 'invalid_request' } });
 });
 
 test('an unknown route gives 404', async ({ api }) => {
-  expect(await api.send('GET', '/unknown')).toMatchObject({
+  expect(await api.sendRequest('GET', '/unknown')).toMatchObject({
     status: 404,
     body: { error: 'not_found' },
   });
 });
 
 test('API responses carry security headers', async ({ api }) => {
-  const { headers } = await api.send('GET', '/plan');
+  const { headers } = await api.sendRequest('GET', '/plan');
 
   expect(headers).toMatchObject({
     'cache-control': 'no-store',
@@ -53,7 +53,9 @@ test('API responses carry security headers', async ({ api }) => {
 });
 
 test('cross-origin requests are not allowed', async ({ api }) => {
-  const response = await api.send('GET', '/plan', { headers: { origin: 'http://localhost:5173' } });
+  const response = await api.sendRequest('GET', '/plan', {
+    headers: { origin: 'http://localhost:5173' },
+  });
 
   expect(response.headers).not.toHaveProperty('access-control-allow-origin');
 });

@@ -4,7 +4,7 @@ export const EMAIL = 'owner@example.com';
 
 /** An HTTP client for the API. Each request resolves to `{ status, headers, body }`. */
 export function createTestClient(serverUrl, inbox) {
-  async function send(method, path, { token, body, headers, signal } = {}) {
+  async function sendRequest(method, path, { token, body, headers, signal } = {}) {
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
@@ -25,15 +25,16 @@ export function createTestClient(serverUrl, inbox) {
 
   function sendAsAdmin(method, path, body) {
     const token = DEVELOPMENT_ENVIRONMENT.ADMIN_TOKEN;
-    return send(method, `/admin/subscriptions${path}`, { token, body });
+    return sendRequest(method, `/admin/subscriptions${path}`, { token, body });
   }
 
   const client = {
-    send,
+    sendRequest,
     requestCode: (email = EMAIL, headers) =>
-      send('POST', '/sign-in-codes', { body: { email }, headers }),
-    submitCode: (code, email = EMAIL) => send('POST', '/sessions', { body: { email, code } }),
-    getEntitlement: (token) => send('GET', '/entitlement', { token }),
+      sendRequest('POST', '/sign-in-codes', { body: { email }, headers }),
+    submitCode: (code, email = EMAIL) =>
+      sendRequest('POST', '/sessions', { body: { email, code } }),
+    getEntitlement: (token) => sendRequest('GET', '/entitlement', { token }),
     recordPayment: (subscriptionId, payment = { paymentId: 'BANK-1' }) =>
       sendAsAdmin('POST', `/${subscriptionId}/payments`, payment),
     cancelSubscription: (subscriptionId) => sendAsAdmin('POST', `/${subscriptionId}/cancel`),
@@ -52,13 +53,13 @@ export function createTestClient(serverUrl, inbox) {
     },
     async startCheckout(email = EMAIL) {
       const { token } = await client.signIn(email);
-      const response = await send('POST', '/checkouts', { token });
+      const response = await sendRequest('POST', '/checkouts', { token });
       return { token, checkoutPath: response.body.checkoutPath };
     },
     async createPendingSubscription(email = EMAIL) {
       const checkout = await client.startCheckout(email);
       const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-      await send('POST', checkout.checkoutPath, { headers });
+      await sendRequest('POST', checkout.checkoutPath, { headers });
       const [{ subscriptionId }] = await client.listSubscriptions({ email });
       return { ...checkout, subscriptionId };
     },

@@ -29,7 +29,7 @@ const test = baseTest
       cwd: deploymentDirectory,
       env: environment,
     });
-    onCleanup(serverProcess.stop);
+    onCleanup(serverProcess.stopProcess);
     return serverProcess;
   })
   .extend('api', ({ serverProcess, inbox }) => createTestClient(serverProcess.url, inbox));
@@ -41,7 +41,7 @@ test('outside the checkout, the build takes an account from sign-in to Pro', asy
 });
 
 test('the build serves the assets of the checkout page', async ({ api }) => {
-  expect(await api.send('GET', '/assets/fonts/onest.woff2')).toMatchObject({ status: 200 });
+  expect(await api.sendRequest('GET', '/assets/fonts/onest.woff2')).toMatchObject({ status: 200 });
 });
 
 test('the build has no default secrets', async ({ deploymentDirectory }) => {
@@ -63,10 +63,10 @@ test('the build recovers after a database outage', async ({ api, databaseUrl }) 
 test('SIGTERM lets a request in progress finish', async ({ api, serverProcess, modelServer }) => {
   const { token } = await api.signIn();
   const body = { prompt: 'visitor sign-in', maxQuestionCount: 5 };
-  const response = api.send('POST', '/drafts', { token, body });
+  const response = api.sendRequest('POST', '/drafts', { token, body });
   const [, modelResponse] = await modelServer.waitForRequest();
 
-  const exitCode = serverProcess.stop();
+  const exitCode = serverProcess.stopProcess();
   await expect.poll(serverProcess.getOutput, { timeout: 10_000 }).toContain('Shutting down');
   modelResponse.end('{"choices":[{"finish_reason":"stop","message":{"content":"[]"}}]}');
 

@@ -5,7 +5,7 @@ interface ServerProcess {
   url: string;
   getOutput(): string;
   /** Sends SIGTERM, and resolves to the exit code. */
-  stop(): Promise<number>;
+  stopProcess(): Promise<number>;
 }
 
 /** Runs Node with `nodeArguments`. Rejects with the process's output if it exits before listening. */
@@ -17,7 +17,7 @@ export function startServerProcess(
   const exitCode = once(child, 'close').then(([code]) => code);
   let output = '';
 
-  function stop(): Promise<number> {
+  function stopProcess(): Promise<number> {
     child.kill('SIGTERM');
     return exitCode;
   }
@@ -28,7 +28,7 @@ export function startServerProcess(
       output += chunk;
       const url = output.match(/listening at (http:[\d./:]+)/)?.[1];
       if (url !== undefined) {
-        resolve({ url, getOutput: () => output, stop });
+        resolve({ url, getOutput: () => output, stopProcess });
       }
     });
     exitCode.then((code) => reject(new Error(`exitCode=${code}: ${output}`)), reject);

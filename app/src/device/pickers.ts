@@ -49,9 +49,9 @@ async function copyDocument(uri: string): Promise<string> {
 async function pickDocument(): Promise<PickedFile | undefined> {
   try {
     // No type filter: mail and messaging apps save ZIP files under several MIME types.
-    const [document] = await pick();
-    const path = await copyDocument(document.uri);
-    return { path, name: document.name ?? splitPath(path).name };
+    const [pickedDocument] = await pick();
+    const path = await copyDocument(pickedDocument.uri);
+    return { path, name: pickedDocument.name ?? splitPath(path).name };
   } catch (error) {
     if (findErrorCode(error) === errorCodes.OPERATION_CANCELED) {
       return undefined;

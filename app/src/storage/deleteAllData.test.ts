@@ -13,15 +13,13 @@ async function createServicesWithData() {
   });
   await seedForm(services, { definition, responses: [{ values: { signature: true } }] });
   await database.insert(schema.unsavedEdits).values({ formId: 'new', updatedAt: 0, definition });
-  await database
-    .insert(schema.aiDraftSessions)
-    .values({
-      id: 'draft',
-      prompt: 'clinic intake',
-      engine: 'cloud',
-      resultJson: '{}',
-      createdAt: 0,
-    });
+  await database.insert(schema.aiDraftSessions).values({
+    id: 'draft',
+    prompt: 'clinic intake',
+    engine: 'cloud',
+    resultJson: '{}',
+    createdAt: 0,
+  });
   await files.writeFile(`${files.temporaryDirectory}/export.csv`, 'name', 'utf8');
   await refreshEntitlement(services);
   return services;

@@ -36,7 +36,7 @@ test('signing out revokes the token on every instance', async ({ api, startInsta
   const { token } = await api.signIn();
   await otherApi.getEntitlement(token);
 
-  await api.send('DELETE', '/sessions/current', { token });
+  await api.sendRequest('DELETE', '/sessions/current', { token });
 
   expect(await otherApi.getEntitlement(token)).toMatchObject({ status: 401 });
 });
@@ -45,7 +45,7 @@ test('signing out leaves other devices signed in', async ({ api }) => {
   const phoneSession = await api.signIn();
   const tabletSession = await api.signIn();
 
-  await api.send('DELETE', '/sessions/current', { token: phoneSession.token });
+  await api.sendRequest('DELETE', '/sessions/current', { token: phoneSession.token });
 
   expect(await api.getEntitlement(tabletSession.token)).toMatchObject({ status: 200 });
 });
@@ -54,7 +54,7 @@ test('deleting the account revokes the tokens of other devices', async ({ api })
   const phoneSession = await api.signIn();
   const tabletSession = await api.signIn();
 
-  await api.send('DELETE', '/account', { token: phoneSession.token });
+  await api.sendRequest('DELETE', '/account', { token: phoneSession.token });
 
   expect(await api.getEntitlement(tabletSession.token)).toMatchObject({ status: 401 });
 });
@@ -62,7 +62,7 @@ test('deleting the account revokes the tokens of other devices', async ({ api })
 test('deleting the account removes all of its rows', async ({ api, database }) => {
   const { token } = await api.createActiveSubscription();
 
-  await api.send('DELETE', '/account', { token });
+  await api.sendRequest('DELETE', '/account', { token });
 
   const tables = [users, sessions, checkouts, subscriptions, payments];
   expect(await Promise.all(tables.map((table) => database.$count(table)))).toEqual([0, 0, 0, 0, 0]);

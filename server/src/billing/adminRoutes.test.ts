@@ -8,7 +8,7 @@ test.for([
 ])('%s %s rejects a session token', async ([method, path], { api }) => {
   const { token } = await api.signIn();
 
-  const response = await api.send(method, path, { token });
+  const response = await api.sendRequest(method, path, { token });
 
   expect(response).toMatchObject({ status: 401, body: { error: 'unauthorized' } });
 });

@@ -4,7 +4,7 @@ import { test } from '../../test/fixtures';
 test('GET /plan returns the configured price without sign-in', async ({ startInstance }) => {
   const api = await startInstance({ PLAN_MONTHLY_PRICE: '14.50', PLAN_CURRENCY: 'eur' });
 
-  const { body } = await api.send('GET', '/plan');
+  const { body } = await api.sendRequest('GET', '/plan');
 
   expect(body).toEqual({ monthlyPrice: 14.5, currency: 'EUR' });
 });
@@ -40,7 +40,7 @@ test.for([
 test('GET /subscription has no status before checkout', async ({ api }) => {
   const { token } = await api.signIn();
 
-  const { body } = await api.send('GET', '/subscription', { token });
+  const { body } = await api.sendRequest('GET', '/subscription', { token });
 
   expect(body).toEqual({ status: null });
 });
@@ -48,7 +48,7 @@ test('GET /subscription has no status before checkout', async ({ api }) => {
 test('GET /subscription reports a pending payment', async ({ api }) => {
   const { token } = await api.createPendingSubscription();
 
-  const { body } = await api.send('GET', '/subscription', { token });
+  const { body } = await api.sendRequest('GET', '/subscription', { token });
 
   expect(body).toEqual({ status: 'pending' });
 });

@@ -2,7 +2,7 @@ import { expect, vi } from 'vitest';
 import { test } from '../../test/fixtures';
 
 test('creating a checkout requires sign-in', async ({ api }) => {
-  expect(await api.send('POST', '/checkouts')).toMatchObject({ status: 401 });
+  expect(await api.sendRequest('POST', '/checkouts')).toMatchObject({ status: 401 });
 });
 
 test('the checkout id is not a session token', async ({ api }) => {
@@ -17,14 +17,14 @@ test('the page shows the configured price', async ({ startInstance }) => {
   const api = await startInstance({ PLAN_MONTHLY_PRICE: '14.5', PLAN_CURRENCY: 'GBP' });
   const { checkoutPath } = await api.startCheckout();
 
-  expect((await api.send('GET', checkoutPath)).body).toContain('£14.50');
+  expect((await api.sendRequest('GET', checkoutPath)).body).toContain('£14.50');
 });
 
 test('the page shows the payment instructions as text', async ({ startInstance }) => {
   const api = await startInstance({ PAYMENT_INSTRUCTIONS: 'Ask A & B <billing@example.com>' });
   const { checkoutPath } = await api.startCheckout();
 
-  const { body } = await api.send('GET', checkoutPath);
+  const { body } = await api.sendRequest('GET', checkoutPath);
 
   expect(body).toContain('Ask A &amp; B &lt;billing@example.com&gt;');
 });
@@ -32,7 +32,7 @@ test('the page shows the payment instructions as text', async ({ startInstance }
 test('opening the page records no subscription', async ({ api }) => {
   const { checkoutPath } = await api.startCheckout();
 
-  await api.send('GET', checkoutPath);
+  await api.sendRequest('GET', checkoutPath);
 
   expect(await api.listSubscriptions()).toEqual([]);
 });
@@ -40,7 +40,7 @@ test('opening the page records no subscription', async ({ api }) => {
 test('the pending page shows the payment reference', async ({ api }) => {
   const { checkoutPath, subscriptionId } = await api.createPendingSubscription();
 
-  const { body } = await api.send('GET', checkoutPath);
+  const { body } = await api.sendRequest('GET', checkoutPath);
 
   expect(body).toContain('Waiting for your payment');
   expect(body).toContain(subscriptionId);
@@ -49,13 +49,13 @@ test('the pending page shows the payment reference', async ({ api }) => {
 test('the active page shows the end of the period', async ({ api }) => {
   const { checkoutPath } = await api.createActiveSubscription();
 
-  expect((await api.send('GET', checkoutPath)).body).toMatch(/Pro is active.*1 April 2027/s);
+  expect((await api.sendRequest('GET', checkoutPath)).body).toMatch(/Pro is active.*1 April 2027/s);
 });
 
 test('confirming again leaves an active subscription active', async ({ api }) => {
   const { checkoutPath } = await api.createActiveSubscription();
 
-  await api.send('POST', checkoutPath);
+  await api.sendRequest('POST', checkoutPath);
 
   expect(await api.listSubscriptions()).toMatchObject([{ status: 'active' }]);
 });
@@ -73,7 +73,7 @@ test('the link expires after 30 minutes', async ({ api }) => {
   const { checkoutPath } = await api.startCheckout();
   vi.setSystemTime('2027-03-01T00:30:00Z');
 
-  expect(await api.send('GET', checkoutPath)).toMatchObject({
+  expect(await api.sendRequest('GET', checkoutPath)).toMatchObject({
     status: 410,
     body: expect.stringContaining('This link has expired'),
   });
@@ -83,7 +83,7 @@ test('confirming an expired link records no subscription', async ({ api }) => {
   const { checkoutPath } = await api.startCheckout();
   vi.setSystemTime('2027-03-01T00:30:00Z');
 
-  await api.send('POST', checkoutPath);
+  await api.sendRequest('POST', checkoutPath);
 
   expect(await api.listSubscriptions()).toEqual([]);
 });
@@ -91,7 +91,7 @@ test('confirming an expired link records no subscription', async ({ api }) => {
 test('the page is sent with headers that keep its address private', async ({ api }) => {
   const { checkoutPath } = await api.startCheckout();
 
-  const { headers } = await api.send('GET', checkoutPath);
+  const { headers } = await api.sendRequest('GET', checkoutPath);
 
   expect(headers).toMatchObject({
     'cache-control': 'no-store',

@@ -8,7 +8,7 @@ const REQUEST_BODY = { prompt: PROMPT, maxQuestionCount: 5 };
 
 async function requestDraft(api, options = {}) {
   const { token } = await api.signIn();
-  return api.send('POST', '/drafts', { token, body: REQUEST_BODY, ...options });
+  return api.sendRequest('POST', '/drafts', { token, body: REQUEST_BODY, ...options });
 }
 
 function buildCompletion(message, finishReason = 'stop') {
@@ -192,7 +192,9 @@ test('a server without a model says so', async ({ startInstance }) => {
 });
 
 test('drafting requires sign-in', async ({ api }) => {
-  expect(await api.send('POST', '/drafts', { body: REQUEST_BODY })).toMatchObject({ status: 401 });
+  expect(await api.sendRequest('POST', '/drafts', { body: REQUEST_BODY })).toMatchObject({
+    status: 401,
+  });
 });
 
 test.for([9, 2001])('a prompt of %d characters gives 400', async (length, { api }) => {
@@ -206,7 +208,7 @@ test('an account gets 30 drafts an hour across its devices', async ({ api, model
   const sessions = [await api.signIn(), await api.signIn()];
 
   const statusCounts = await countStatuses(31, (index) =>
-    api.send('POST', '/drafts', { token: sessions[index % 2].token, body: REQUEST_BODY }),
+    api.sendRequest('POST', '/drafts', { token: sessions[index % 2].token, body: REQUEST_BODY }),
   );
 
   expect(statusCounts).toEqual({ 200: 30, 429: 1 });
