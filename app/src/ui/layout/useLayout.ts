@@ -39,7 +39,7 @@ export function getLayout({ width, height }: { width: number; height: number }):
     breakpoint,
     isCompact: breakpoint === 'compact',
     isExpanded: breakpoint === 'expanded',
-    isShort: height < REGULAR_MIN_HEIGHT,
+    isShort: height < REGULAR_MIN_HEIGHT && width > height,
     isSmallPhone: breakpoint === 'compact' && height <= SMALL_PHONE_MAX_HEIGHT,
     gutter: GUTTERS[breakpoint],
   };
