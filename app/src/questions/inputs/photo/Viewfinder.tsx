@@ -31,7 +31,6 @@ export function Viewfinder({ isBusy, onCapture, onClose, onError }: ViewfinderPr
             onError={onError}
           />
           <View style={styles.cornerButtons}>
-            <KioskButton
               variant="outlined"
               label={translate('closeCamera')}
               leadingIcon="close"
