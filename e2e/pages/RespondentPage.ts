@@ -65,9 +65,7 @@ export class RespondentPage extends BasePage {
       x: box.x + x * box.width,
       y: box.y + y * box.height,
     }));
-    // A touch that ends at speed is a fling, and Chromium ignores the first tap after one.
-    const restPoint = { x: points.at(-1).x + 1, y: points.at(-1).y };
-    await dragTouch(this.page, [...points, restPoint]);
+    await dragTouch(this.page, points);
   }
 
   async takePhoto() {

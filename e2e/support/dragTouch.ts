@@ -1,4 +1,5 @@
 const STEP_COUNT = 8;
+const STATIONARY_FRAME_COUNT = 10;
 
 /** Sends real touch events: down at the first point, through the others, then up. */
 export async function dragTouch(page, points, { onTouchStart } = {}) {
@@ -16,6 +17,10 @@ export async function dragTouch(page, points, { onTouchStart } = {}) {
         { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction },
       ]);
     }
+  }
+  // A touch that ends at speed is a fling, and Chromium ignores the first tap after one.
+  for (let frameIndex = 0; frameIndex < STATIONARY_FRAME_COUNT; frameIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await sendTouch('touchEnd', []);
   await session.detach();
