@@ -31,6 +31,7 @@ export function Viewfinder({ isBusy, onCapture, onClose, onError }: ViewfinderPr
             onError={onError}
           />
           <View style={styles.cornerButtons}>
+            <KioskButton
               variant="outlined"
               label={translate('closeCamera')}
               leadingIcon="close"
