@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from './createDatabase';
 import { preferences } from './schema';
@@ -22,6 +22,11 @@ export async function getPreferences(database: Queryable): Promise<Preferences> 
   const rows = await database.select().from(preferences);
   const entries = rows.map(({ key, valueJson }): [string, unknown] => [key, JSON.parse(valueJson)]);
   return preferencesSchema.parse(Object.fromEntries(entries));
+}
+
+/** Returns `key` to its default. */
+export async function resetPreference(database: Queryable, key: keyof Preferences): Promise<void> {
+  await database.delete(preferences).where(eq(preferences.key, key));
 }
 
 export async function updatePreferences(

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../database/createDatabase';
-import { getPreferences, updatePreferences } from '../database/preferences';
+import { getPreferences, resetPreference, updatePreferences } from '../database/preferences';
 import { logError } from '../logError';
 import { deleteAttachments } from './attachments';
 import type { Storage } from './Storage';
@@ -39,7 +39,7 @@ async function rebuildOrDefer(database: Queryable): Promise<void> {
     from pragma_page_count, pragma_freelist_count, pragma_page_size`);
   if (row !== undefined && row[0] <= MAX_IMMEDIATE_REBUILD_BYTE_COUNT) {
     await database.run(sql`vacuum`);
-    await updatePreferences(database, { isRebuildPending: false });
+    await resetPreference(database, 'isRebuildPending');
   }
 }
 
@@ -47,7 +47,7 @@ async function rebuildIfPending(database: Queryable): Promise<void> {
   const { isRebuildPending } = await getPreferences(database);
   if (isRebuildPending) {
     // The flag is cleared first, so that a rebuild that exhausts memory cannot stop every launch.
-    await updatePreferences(database, { isRebuildPending: false });
+    await resetPreference(database, 'isRebuildPending');
     await database.run(sql`vacuum`);
   }
 }

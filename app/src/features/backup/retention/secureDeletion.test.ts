@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
+import { buildResponse, MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
 import { difference, range, uniq } from 'es-toolkit';
 import {
   buildDefinition,
@@ -15,10 +15,10 @@ import { readDatabaseFiles } from '../../../../test/readDatabaseFiles';
 import { savePendingResponse } from '../../../database/pendingResponses';
 import { listMatchingResponseIds } from '../../../database/responseSearch';
 import { saveRetentionPolicy } from '../../../database/retentionPolicies';
+import { saveResponse } from '../../../database/saveResponse';
 import { deleteAllData } from '../../../storage/deleteAllData';
 import { deleteForm } from '../../../storage/deleteForm';
 import { deleteResponses } from '../../../storage/deleteResponses';
-import { submitResponse } from '../../../storage/finishResponse';
 import { runRetention } from './runRetention';
 
 const RESPONSE_COUNT = 120;
@@ -50,7 +50,15 @@ async function createServicesWithMarkers() {
     await files.writeFile(`/data/${photo.attachmentPath}`, marker, 'utf8');
     await files.appendFile('/temporary/export.csv', marker);
     await savePendingResponse(services.database, pendingResponse);
-    await submitResponse(services, pendingResponse);
+    // Like a restore, and unlike `submitResponse`, this leaves the text in the write-ahead log.
+    const { questions } = DEFINITION;
+    const response = buildResponse({
+      pendingResponse,
+      questions,
+      status: 'complete',
+      deviceName: 'Desk',
+    });
+    await saveResponse(services.database, response);
   }
   return { ...services, fileStore };
 }
