@@ -32,8 +32,10 @@ export async function listExportRecords(
   limit: number,
   previous?: ExportRecord,
 ): Promise<ExportRecord[]> {
+  // Unlike `json_group_object`, concatenation does not parse the values. Ids need no escaping.
+  const members = sql`group_concat(concat('"', ${answers.questionId}, '":', ${answers.value}))`;
   const valuesJson = database
-    .select({ json: sql`json_group_object(${answers.questionId}, json(${answers.value}))` })
+    .select({ json: sql`concat('{', ${members}, '}')` })
     .from(answers)
     .where(eq(answers.responseId, responses.id));
   const { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName } = responses;

@@ -23,9 +23,13 @@ export async function forEachRecordPage(
   let records = await listExportRecords(services.database, filter, pageSize);
   while (records.length > 0) {
     signal.throwIfAborted();
-    await writePage(records);
+    // The next page is read while this one is written.
+    const [nextRecords] = await Promise.all([
+      listExportRecords(services.database, filter, pageSize, records.at(-1)),
+      writePage(records),
+    ]);
     writtenCount += records.length;
     onProgress(Math.min(writtenCount / rowCount, 1));
-    records = await listExportRecords(services.database, filter, pageSize, records.at(-1));
+    records = nextRecords;
   }
 }
