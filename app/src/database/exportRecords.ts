@@ -1,18 +1,20 @@
 import {
   answerValueSchema,
   getLocalDate,
+  type AnswerValue,
   type ExportAttachment,
   type ExportRecord,
   type ResponseFilter,
 } from '@form-kiosk/domain';
 import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { memoize, zipObject } from 'es-toolkit';
 import { z } from 'zod';
 import type { Queryable } from './createDatabase';
 import { buildFilterCondition } from './responses';
 import { buildNextPageCondition, NEWEST_FIRST } from './responseSearch';
 import { answers, responses } from './schema';
 
-const answerValuesSchema = z.compile(z.record(z.string(), answerValueSchema));
+const answerValuesSchema = z.compile(z.array(answerValueSchema));
 
 type RecordRow = [
   id: string,
@@ -22,7 +24,8 @@ type RecordRow = [
   utcOffsetMinutes: number,
   language: ExportRecord['language'],
   deviceName: string,
-  valuesJson: string,
+  /** Comma-separated question ids, then a JSON array of their values. */
+  encodedAnswers: string,
 ];
 
 /** Returns the newest responses first, one row each. `previous` is the last record of the previous page. */
@@ -32,28 +35,25 @@ export async function listExportRecords(
   limit: number,
   previous?: ExportRecord,
 ): Promise<ExportRecord[]> {
-  // Unlike `json_group_object`, concatenation does not parse the values. Ids need no escaping.
-  const members = sql`group_concat(concat('"', ${answers.questionId}, '":', ${answers.value}))`;
-  const valuesJson = database
-    .select({ json: sql`concat('{', ${members}, '}')` })
-    .from(answers)
-    .where(eq(answers.responseId, responses.id));
-  const { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName } = responses;
-  const columns = { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName };
-  const query = database
-    .select({ ...columns, valuesJson: sql`${valuesJson}` })
-    .from(responses)
-    .where(buildPageCondition(filter, previous))
-    .orderBy(...NEWEST_FIRST)
-    .limit(limit);
-  // drizzle's generic row mapper takes several percent of a large export.
-  return (await database.values<RecordRow>(query)).map(parseRecord);
-}
+  const rows = await database.values<RecordRow>(sql`
+    select id, version_id, status, submitted_at, utc_offset_minutes, language, device_name, (
+      select concat(group_concat(question_id), '[', group_concat(value), ']')
+      from ${answers} where response_id = ${responses.id}
+    )
+    from ${responses} where ${buildPageCondition(filter, previous)}
+    order by ${sql.join(NEWEST_FIRST, sql`, `)} limit ${limit}`);
 
-function parseRecord(row: RecordRow): ExportRecord {
-  const [id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, json] = row;
-  const values = parseAnswerValues(json);
-  return { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, values };
+  // Most responses answer the same questions, so each distinct list of ids is split once.
+  const splitIds = memoize((idList: string) => (idList === '' ? [] : idList.split(',')));
+  return rows.map((row) => {
+    const [id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, text] = row;
+    const arrayIndex = text.indexOf('[');
+    const values = zipObject(
+      splitIds(text.slice(0, arrayIndex)),
+      parseAnswerValues(text.slice(arrayIndex)),
+    );
+    return { id, versionId, status, submittedAt, utcOffsetMinutes, language, deviceName, values };
+  });
 }
 
 function buildPageCondition(filter: ResponseFilter, previous?: ExportRecord): SQL | undefined {
@@ -64,7 +64,7 @@ function buildPageCondition(filter: ResponseFilter, previous?: ExportRecord): SQ
   return buildNextPageCondition(filter, { ...previous, localDate });
 }
 
-function parseAnswerValues(json: string): ExportRecord['values'] {
+function parseAnswerValues(json: string): AnswerValue[] {
   const values: unknown = JSON.parse(json);
   // `validate` does not copy its input. `parse` runs only to throw the error.
   return z.validate(answerValuesSchema, values) ? values : answerValuesSchema.parse(values);

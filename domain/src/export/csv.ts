@@ -11,6 +11,8 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 /** Includes every common delimiter, because LibreOffice splits at all three by default. */
 const CHARACTER_TO_QUOTE = /[",;\t\r\n]/;
 
+const SPECIAL_TEXT = new RegExp(`${FORMULA_START.source}|${CHARACTER_TO_QUOTE.source}`);
+
 /** Returns one RFC 4180 record, with its line break. */
 export function formatCsvRow(cells: ExportCell[], delimiter: CsvDelimiter): string {
   return `${cells.map((cell) => formatCsvField(cell, delimiter)).join(delimiter)}\r\n`;
@@ -24,6 +26,13 @@ export function formatCsvValue(cell: ExportCell, delimiter: CsvDelimiter): strin
 }
 
 function formatCsvField(cell: ExportCell, delimiter: CsvDelimiter): string {
+  // Dates and most text need neither a prefix nor quotes.
+  if (typeof cell === 'object') {
+    return cell.text;
+  }
+  if (typeof cell === 'string' && !SPECIAL_TEXT.test(cell)) {
+    return cell;
+  }
   const value = formatCsvValue(cell, delimiter);
   const shouldQuote = typeof cell === 'string' && CHARACTER_TO_QUOTE.test(cell);
   return shouldQuote ? `"${value.replaceAll('"', '""')}"` : value;
