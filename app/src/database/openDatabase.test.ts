@@ -1,5 +1,6 @@
 import { createTestConnection } from '../../test/createTestServices';
 import { dumpDatabase } from '../../test/dumpDatabase';
+import { readDeviceSqliteVersion } from '../../test/readDeviceSqliteVersion';
 import { NewerDatabaseError, openDatabase } from './openDatabase';
 
 const FIRST_MIGRATION = [
@@ -44,6 +45,19 @@ test('a database from a newer app version is refused', async () => {
   const connection = await createMigratedConnection();
 
   await expect(openDatabase(connection, [])).rejects.toBeInstanceOf(NewerDatabaseError);
+});
+
+test('a migrated database opens without a write, as it must on a full device', async () => {
+  const connection = await createMigratedConnection();
+  connection.sqliteDatabase.exec('pragma query_only = ON');
+
+  await expect(openDatabase(connection, [FIRST_MIGRATION])).resolves.toBeDefined();
+});
+
+test('the tests run on the SQLite version that the device uses', () => {
+  const { sqliteDatabase } = createTestConnection();
+
+  expect(sqliteDatabase.selectValue('select sqlite_version()')).toBe(readDeviceSqliteVersion());
 });
 
 test.each([

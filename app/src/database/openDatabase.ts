@@ -6,6 +6,7 @@ import migrationStatements from './migrations/statements.json';
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // Verified on SQLite 3.55. Version 3.53 leaves copies of rows in the pages that it rebalances.
   'secure_delete = ON',
   // On Android, SQLite has no writable directory for the temporary files of a large statement.
   'temp_store = MEMORY',
@@ -25,6 +26,10 @@ export async function openDatabase(
     throw new NewerDatabaseError(
       `Database is newer than the app: storedVersion=${storedVersion}, supportedVersion=${migrations.length}`,
     );
+  }
+  if (storedVersion === 0) {
+    // Shrinks the file after a deletion. It must precede `journal_mode`, which writes the header.
+    await database.run(sql`pragma auto_vacuum = FULL`);
   }
   for (const pragma of CONNECTION_PRAGMAS) {
     await database.run(sql.raw(`pragma ${pragma}`));

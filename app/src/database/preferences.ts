@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from './createDatabase';
 import { preferences } from './schema';
@@ -9,8 +9,6 @@ const preferencesSchema = z.object({
   deviceName: z.string().default(''),
   /** While it is set, the app shows only the kiosk. */
   activeKioskFormId: z.string().nullable().default(null),
-  /** Set by a deletion until the database file has been rebuilt. */
-  isRebuildPending: z.boolean().default(false),
   isCloudAiEnabled: z.boolean().default(false),
   hasAndroidModelConsent: z.boolean().default(false),
   lastBackupAt: z.number().nullable().default(null),
@@ -22,11 +20,6 @@ export async function getPreferences(database: Queryable): Promise<Preferences> 
   const rows = await database.select().from(preferences);
   const entries = rows.map(({ key, valueJson }): [string, unknown] => [key, JSON.parse(valueJson)]);
   return preferencesSchema.parse(Object.fromEntries(entries));
-}
-
-/** Returns `key` to its default. */
-export async function resetPreference(database: Queryable, key: keyof Preferences): Promise<void> {
-  await database.delete(preferences).where(eq(preferences.key, key));
 }
 
 export async function updatePreferences(
