@@ -7,6 +7,10 @@ export function readDatabaseFiles({ sqliteDatabase }) {
   };
 }
 
+export function hasTextInDatabaseFiles({ connection }, text) {
+  return Object.values(readDatabaseFiles(connection)).some((bytes) => bytes.includes(text));
+}
+
 function readOpenFile(sqliteDatabase, fileControlCode) {
   const { capi, wasm } = globalThis.sqlite;
   return wasm.scopedAllocCall(() => {

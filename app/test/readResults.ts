@@ -4,7 +4,7 @@ import { getAnalytics } from '../src/database/analytics';
 import { listFormSummaries } from '../src/database/formSummaries';
 import { writeExport } from '../src/features/export/files/writeExport';
 import { getCurrentDate } from '../src/services/Clock';
-import { createTaskControl } from './transferBackup';
+import { createTaskControl } from './createTaskControl';
 
 /** Returns each form's summary, its statistics and the contents of its export in every format. */
 export async function readResults(services) {

@@ -1,15 +1,11 @@
-import { noop } from 'es-toolkit';
 import { listFormSummaries } from '../src/database/formSummaries';
 import { applyRestore } from '../src/features/backup/files/applyRestore';
 import { deleteBackupCopy, openBackup } from '../src/features/backup/files/openBackup';
 import { shareBackup } from '../src/features/backup/files/shareBackup';
 import { getCurrentDate } from '../src/services/Clock';
+import { createTaskControl } from './createTaskControl';
 
 const ARCHIVE_PATH = '/temporary/picked';
-
-export function createTaskControl(overrides = {}) {
-  return { signal: new AbortController().signal, onProgress: noop, ...overrides };
-}
 
 /** Returns the bytes of a backup of every form. `request` overrides fields of `BackupRequest`. */
 export async function createBackupFile(services, request = {}) {

@@ -1,4 +1,7 @@
+import { chunk } from 'es-toolkit';
 import type { TaskControl } from './useCancellableTask';
+
+const PAGE_SIZE = 500;
 
 /** Returns the control of a step that covers the fractions from `start` to `end` of the task. */
 export function createStepControl(control: TaskControl, start: number, end: number): TaskControl {
@@ -18,4 +21,18 @@ export function createProgressCounter(
     completedCount += count;
     control.onProgress(Math.min(completedCount / totalCount, 1));
   };
+}
+
+/** Checks for cancellation before each page of `items`, and reports progress after it. */
+export async function forEachPage<TItem>(
+  items: TItem[],
+  control: TaskControl,
+  processPage: (page: TItem[]) => Promise<void>,
+): Promise<void> {
+  const addProgress = createProgressCounter(control, items.length);
+  for (const page of chunk(items, PAGE_SIZE)) {
+    control.signal.throwIfAborted();
+    await processPage(page);
+    addProgress(page.length);
+  }
 }

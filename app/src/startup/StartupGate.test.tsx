@@ -5,11 +5,14 @@ import {
   buildQuestion,
 } from '../../../domain/test/builders';
 import { seedForm } from '../../dev/sampleData/seedForm';
+import { createFileConnection } from '../../test/createFileConnection';
 import { createTestServices } from '../../test/createTestServices';
 import { dumpDatabase } from '../../test/dumpDatabase';
+import { hasTextInDatabaseFiles } from '../../test/readDatabaseFiles';
 import { pressControl, renderApp } from '../../test/renderApp';
 import { savePendingResponse } from '../database/pendingResponses';
 import { writeAttachment } from '../storage/attachments';
+import { deleteResponses } from '../storage/deleteResponses';
 
 async function createServicesWithForm() {
   const services = await createTestServices();
@@ -91,4 +94,19 @@ test('startup deletes only the attachments that nothing refers to', async () => 
     'pending.jpg',
     'stored_photo.png',
   ]);
+});
+
+test('startup erases the text that an interrupted deletion left in the database files', async () => {
+  const services = await createTestServices({ connection: createFileConnection() });
+  const responses = [{ id: 'response', values: { name: 'penicillin' } }];
+  await seedForm(services, { definition: buildDefinition(), responses });
+  services.connection.shouldFail = (statement) => statement.includes('wal_checkpoint');
+  await deleteResponses(services, ['response']);
+  services.connection.shouldFail = () => false;
+  expect(hasTextInDatabaseFiles(services, 'penicillin')).toBe(true);
+
+  await renderApp({ services });
+  await screen.findByText('Forms');
+
+  expect(hasTextInDatabaseFiles(services, 'penicillin')).toBe(false);
 });

@@ -1,16 +1,33 @@
 import { eq } from 'drizzle-orm';
 import { listAttachmentPaths } from '../database/attachmentPaths';
-import { forms, unsavedEdits } from '../database/schema';
-import { purgeDeletedData } from './purgeDeletedData';
+import type { Queryable } from '../database/createDatabase';
+import { forms, responses, unsavedEdits } from '../database/schema';
+import type { AtomicTaskControl, TaskControl } from '../queries/useCancellableTask';
+import { deleteResponsesInPages } from './deleteResponsesInPages';
+import { runDeletion } from './runDeletion';
 import type { Storage } from './Storage';
 
 /** Deletes the form with its versions, settings, responses, pending responses and files. */
-export async function deleteForm(storage: Storage, formId: string): Promise<void> {
-  const attachmentPaths = await storage.database.runTransaction(async (transaction) => {
-    const paths = await listAttachmentPaths(transaction, formId);
-    await transaction.delete(unsavedEdits).where(eq(unsavedEdits.formId, formId));
-    await transaction.delete(forms).where(eq(forms.id, formId));
-    return paths;
-  });
-  await purgeDeletedData(storage, attachmentPaths);
+export function deleteForm(
+  storage: Storage,
+  formId: string,
+  control?: AtomicTaskControl,
+): Promise<void> {
+  return runDeletion(
+    storage,
+    (transaction, rowsControl) => deleteRows(transaction, formId, rowsControl),
+    control,
+  );
+}
+
+async function deleteRows(
+  transaction: Queryable,
+  formId: string,
+  control: TaskControl,
+): Promise<string[]> {
+  const attachmentPaths = await listAttachmentPaths(transaction, formId);
+  await deleteResponsesInPages(transaction, control, eq(responses.formId, formId));
+  await transaction.delete(unsavedEdits).where(eq(unsavedEdits.formId, formId));
+  await transaction.delete(forms).where(eq(forms.id, formId));
+  return attachmentPaths;
 }

@@ -1,32 +1,45 @@
 import { and, inArray, isNotNull } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 import { decrementCounters, deleteEmptyCounters } from '../database/counters';
 import type { Queryable } from '../database/createDatabase';
 import { answers, responses } from '../database/schema';
-import { purgeDeletedData } from './purgeDeletedData';
+import { forEachPage } from '../queries/taskProgress';
+import type { AtomicTaskControl, TaskControl } from '../queries/useCancellableTask';
+import { runDeletion } from './runDeletion';
 import type { Storage } from './Storage';
 
-const PAGE_SIZE = 500;
+/** Deletes the responses with their files, and updates the counters. */
+export function deleteResponses(
+  storage: Storage,
+  responseIds: string[],
+  control?: AtomicTaskControl,
+): Promise<void> {
+  return runDeletion(
+    storage,
+    (transaction, rowsControl) => deleteRows(transaction, responseIds, rowsControl),
+    control,
+  );
+}
 
-/** Deletes the responses and updates the counters in one transaction, then deletes their files. */
-export async function deleteResponses(storage: Storage, responseIds: string[]): Promise<void> {
+async function deleteRows(
+  transaction: Queryable,
+  responseIds: string[],
+  control: TaskControl,
+): Promise<string[]> {
   const attachmentPathsByPage: string[][] = [];
-  await storage.database.runTransaction(async (transaction) => {
-    const versionIds = new Set<string>();
-    for (const pageIds of chunk(responseIds, PAGE_SIZE)) {
-      attachmentPathsByPage.push(await listAnswerAttachmentPaths(transaction, pageIds));
-      await decrementCounters(transaction, pageIds);
-      const deletedRows = await transaction
-        .delete(responses)
-        .where(inArray(responses.id, pageIds))
-        .returning({ versionId: responses.versionId });
-      deletedRows.forEach((row) => versionIds.add(row.versionId));
-    }
-    for (const versionId of versionIds) {
-      await deleteEmptyCounters(transaction, versionId);
-    }
+  const versionIds = new Set<string>();
+  await forEachPage(responseIds, control, async (pageIds) => {
+    attachmentPathsByPage.push(await listAnswerAttachmentPaths(transaction, pageIds));
+    await decrementCounters(transaction, pageIds);
+    const deletedRows = await transaction
+      .delete(responses)
+      .where(inArray(responses.id, pageIds))
+      .returning({ versionId: responses.versionId });
+    deletedRows.forEach((row) => versionIds.add(row.versionId));
   });
-  await purgeDeletedData(storage, attachmentPathsByPage.flat());
+  for (const versionId of versionIds) {
+    await deleteEmptyCounters(transaction, versionId);
+  }
+  return attachmentPathsByPage.flat();
 }
 
 async function listAnswerAttachmentPaths(

@@ -15,7 +15,7 @@ import { getPreferences } from '../database/preferences';
 import { saveResponse } from '../database/saveResponse';
 import { logError } from '../logError';
 import { deleteAttachments, writeAttachment } from './attachments';
-import { truncateWriteAheadLog } from './purgeDeletedData';
+import { truncateWriteAheadLog } from './transientFiles';
 import { renderSignaturePng } from './renderSignaturePng';
 import type { Storage } from './Storage';
 

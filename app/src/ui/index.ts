@@ -39,6 +39,7 @@ export * from './layout/SummaryCard';
 export * from './layout/useFocusedInputScroll';
 export * from './layout/useLayout';
 export * from './overlays/ConfirmDialog';
+export * from './overlays/DeletionDialog';
 export * from './overlays/Dialog';
 export * from './overlays/Menu';
 export * from './overlays/Overlay';

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { FormSummary } from '../../database/formSummaries';
+import { useCancellableTask } from '../../queries/useCancellableTask';
 import { useServices } from '../../services/useServices';
 import { deleteForm } from '../../storage/deleteForm';
-import { ConfirmDialog, formatCount } from '../../ui';
+import { DeletionDialog, formatCount } from '../../ui';
 
 interface DeleteFormDialogProps {
   /** The dialog is visible while it is defined. */
@@ -13,25 +13,21 @@ interface DeleteFormDialogProps {
 
 export function DeleteFormDialog({ form, onDismiss }: DeleteFormDialogProps): ReactNode {
   const services = useServices();
-  const deletion = useMutation({
-    mutationFn: (formId: string) => deleteForm(services, formId),
+  const deletion = useCancellableTask({
+    runTask: (formId: string, control) => deleteForm(services, formId, control),
     onSuccess: onDismiss,
   });
   const responses = formatCount(form?.responseCount ?? 0, 'response');
   return (
-    <ConfirmDialog
+    <DeletionDialog
       isVisible={form !== undefined}
       title={`Delete “${form?.title ?? ''}”?`}
       message={`The form and its ${responses} will be deleted from this device. You can’t undo this.`}
       confirmLabel="Delete form"
-      isDestructive
-      isBusy={deletion.isPending}
-      error={deletion.isError ? 'Couldn’t delete the form. Nothing was removed.' : undefined}
-      onConfirm={() => form && deletion.mutate(form.id)}
-      onDismiss={() => {
-        deletion.reset();
-        onDismiss();
-      }}
+      task={deletion}
+      errorMessage="Couldn’t delete the form. Nothing was removed."
+      onConfirm={() => form && deletion.startTask(form.id)}
+      onDismiss={onDismiss}
     />
   );
 }

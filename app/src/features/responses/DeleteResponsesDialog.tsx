@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useCancellableTask } from '../../queries/useCancellableTask';
 import { useServices } from '../../services/useServices';
 import { deleteResponses } from '../../storage/deleteResponses';
-import { ConfirmDialog, formatCount, useSnackbar } from '../../ui';
+import { DeletionDialog, formatCount, useSnackbar } from '../../ui';
 
 interface DeleteResponsesDialogProps {
   /** The dialog is visible while it is defined. */
@@ -17,8 +17,8 @@ export function DeleteResponsesDialog(props: DeleteResponsesDialogProps): ReactN
   const services = useServices();
   const showSnackbar = useSnackbar();
   const countLabel = formatCount(responseIds?.length ?? 0, 'response');
-  const deletion = useMutation({
-    mutationFn: (ids: string[]) => deleteResponses(services, ids),
+  const deletion = useCancellableTask({
+    runTask: (ids: string[], control) => deleteResponses(services, ids, control),
     onSuccess() {
       showSnackbar(`${countLabel} deleted`);
       onDismiss();
@@ -26,19 +26,15 @@ export function DeleteResponsesDialog(props: DeleteResponsesDialogProps): ReactN
     },
   });
   return (
-    <ConfirmDialog
+    <DeletionDialog
       isVisible={responseIds !== undefined}
       title={`Delete ${countLabel}?`}
       message="The answers, with any signatures and photos, will be deleted from this device. You can’t undo this."
       confirmLabel={responseIds?.length === 1 ? 'Delete response' : 'Delete responses'}
-      isDestructive
-      isBusy={deletion.isPending}
-      error={deletion.isError ? 'Couldn’t delete. Nothing was removed.' : undefined}
-      onConfirm={() => responseIds && deletion.mutate(responseIds)}
-      onDismiss={() => {
-        deletion.reset();
-        onDismiss();
-      }}
+      task={deletion}
+      errorMessage="Couldn’t delete. Nothing was removed."
+      onConfirm={() => responseIds && deletion.startTask(responseIds)}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -7,10 +7,10 @@ import { NoResponsesView } from '../../responseFilters/NoResponsesView';
 import { useResponseCounts } from '../../responseFilters/useResponseCounts';
 import { useSharedFilter } from '../../responseFilters/useSharedFilter';
 import { formatCount, QueryView } from '../../ui';
+import { useDebouncedValue } from '../../useDebouncedValue';
 import { ResponseBrowser } from './ResponseBrowser';
 import { ResponseFilterBar } from './ResponseFilterBar';
 import { ResponsesMenu } from './ResponsesMenu';
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MILLISECONDS = 150;
 

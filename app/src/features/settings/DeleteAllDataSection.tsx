@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import type { FormSummary } from '../../database/formSummaries';
 import { useFormSummaries } from '../../queries/formQueries';
+import { useCancellableTask } from '../../queries/useCancellableTask';
 import { useServices } from '../../services/useServices';
 import { deleteAllData } from '../../storage/deleteAllData';
 import {
-  ConfirmDialog,
+  DeletionDialog,
   formatCount,
   Icon,
   ListRow,
@@ -23,8 +23,8 @@ export function DeleteAllDataSection(): ReactNode {
   const forms = useFormSummaries().data;
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
-  const deletion = useMutation({
-    mutationFn: () => deleteAllData(services),
+  const deletion = useCancellableTask<void, void>({
+    runTask: (_input, control) => deleteAllData(services, control),
     onSuccess() {
       setIsDialogVisible(false);
       showSnackbar('All data deleted');
@@ -32,7 +32,6 @@ export function DeleteAllDataSection(): ReactNode {
   });
 
   function openDialog(): void {
-    deletion.reset();
     setConfirmationText('');
     setIsDialogVisible(true);
   }
@@ -48,16 +47,15 @@ export function DeleteAllDataSection(): ReactNode {
           onPress={openDialog}
         />
       </ListSection>
-      <ConfirmDialog
+      <DeletionDialog
         isVisible={isDialogVisible}
         title="Delete all data?"
         message={`This deletes ${describeForms(forms)} from this device, with every signature, photo, export and AI prompt. You can’t undo this.`}
         confirmLabel="Delete everything"
-        isDestructive
-        isBusy={deletion.isPending}
         isConfirmDisabled={confirmationText.trim() !== CONFIRMATION_WORD}
-        error={deletion.isError ? 'Couldn’t delete everything. Try again.' : undefined}
-        onConfirm={deletion.mutate}
+        task={deletion}
+        errorMessage="Couldn’t delete everything. Try again."
+        onConfirm={() => deletion.startTask()}
         onDismiss={() => setIsDialogVisible(false)}
       >
         <TextField
@@ -69,7 +67,7 @@ export function DeleteAllDataSection(): ReactNode {
           autoComplete="off"
           autoCorrect={false}
         />
-      </ConfirmDialog>
+      </DeletionDialog>
     </>
   );
 }

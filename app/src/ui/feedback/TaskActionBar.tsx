@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CancellableTask } from '../../queries/useCancellableTask';
 import { Button, type ButtonProps } from '../controls/Button';
-import { Text } from '../display/Text';
 import { ActionBar } from '../layout/ActionBar';
 import { spacing } from '../theme/tokens';
 import { Notice } from './Notice';
-import { ProgressBar } from './ProgressBar';
-import { useAnnouncement } from './useAnnouncement';
+import { TaskProgress } from './TaskProgress';
 
 interface TaskActionBarProps {
   task: Omit<CancellableTask<unknown>, 'startTask'>;
@@ -22,11 +20,10 @@ interface TaskActionBarProps {
 /** Shows `action` and the last failure, or progress and Cancel while the task runs. */
 export function TaskActionBar(props: TaskActionBarProps): ReactNode {
   const { task, action, progressLabel, errorTitle, errorMessage } = props;
-  useAnnouncement(task.isRunning ? progressLabel : undefined);
   if (task.isRunning) {
     return (
       <ActionBar>
-        <TaskProgress label={progressLabel} fraction={task.fraction} />
+        <TaskProgress label={progressLabel} fraction={task.fraction} style={styles.progress} />
         <Button key="cancel" label="Cancel" isProminent onPress={task.cancelTask} />
       </ActionBar>
     );
@@ -47,25 +44,7 @@ export function TaskActionBar(props: TaskActionBarProps): ReactNode {
   );
 }
 
-function TaskProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
-  return (
-    <View style={styles.progress}>
-      <View style={styles.progressLabels}>
-        <Text variant="labelLarge" style={styles.label}>
-          {label}…
-        </Text>
-        <Text variant="labelLarge" color="onSurfaceVariant">
-          {Math.round(fraction * 100)}%
-        </Text>
-      </View>
-      <ProgressBar label={label} fraction={fraction} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   notice: { width: '100%' },
-  progress: { flex: 1, justifyContent: 'center', gap: spacing.xs, marginRight: spacing.xs },
-  progressLabels: { flexDirection: 'row', gap: spacing.xxs },
-  label: { flex: 1 },
+  progress: { flex: 1, justifyContent: 'center', marginRight: spacing.xs },
 });

@@ -3,13 +3,13 @@ import { range } from 'es-toolkit';
 import { TEST_TIME } from '../../../../../domain/test/builders';
 import { seedForm } from '../../../../dev/sampleData/seedForm';
 import { ALL_TYPES_DEFINITION } from '../../../../test/allTypesForm';
+import { createTaskControl } from '../../../../test/createTaskControl';
 import { createTestServices } from '../../../../test/createTestServices';
 import { dumpDatabase } from '../../../../test/dumpDatabase';
 import { listStoredResponses } from '../../../../test/listStoredResponses';
 import { readResults } from '../../../../test/readResults';
 import {
   createBackupFile,
-  createTaskControl,
   openBackupFile,
   restoreBackupFile,
   transferBackup,

@@ -1,16 +1,27 @@
+import type { RetentionPolicy } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
-import { ConfirmDialog, formatCount, type DismissibleProps } from '../../../ui';
+import { useCancellableTask } from '../../../queries/useCancellableTask';
+import { useServices } from '../../../services/useServices';
+import { DeletionDialog, formatCount, useSnackbar, type DismissibleProps } from '../../../ui';
+import { confirmRetentionPolicy } from './runRetention';
 import type { RetentionPreview } from './useRetentionForm';
 
 interface ConfirmRetentionDialogProps extends DismissibleProps {
   preview: RetentionPreview;
-  isBusy: boolean;
-  hasFailed: boolean;
-  onConfirm(): void;
 }
 
 export function ConfirmRetentionDialog(props: ConfirmRetentionDialogProps): ReactNode {
-  const { preview, hasFailed, ...dialogProps } = props;
+  const { preview, ...dialogProps } = props;
+  const services = useServices();
+  const showSnackbar = useSnackbar();
+  const confirmation = useCancellableTask({
+    runTask: (policy: RetentionPolicy, control) =>
+      confirmRetentionPolicy(services, policy, control),
+    onSuccess() {
+      showSnackbar('Auto-delete is on');
+      props.onDismiss();
+    },
+  });
   const age = formatCount(preview.policy.retentionDays, 'day');
   const expiredResponses = formatCount(preview.expiredCount, 'response');
   const texts =
@@ -26,11 +37,13 @@ export function ConfirmRetentionDialog(props: ConfirmRetentionDialogProps): Reac
           confirmLabel: 'Confirm',
         };
   return (
-    <ConfirmDialog
+    <DeletionDialog
       {...dialogProps}
       {...texts}
       isDestructive={preview.expiredCount > 0}
-      error={hasFailed ? 'Couldn’t save auto-delete. Try again.' : undefined}
+      task={confirmation}
+      errorMessage="Couldn’t save auto-delete. Try again."
+      onConfirm={() => confirmation.startTask(preview.policy)}
     />
   );
 }

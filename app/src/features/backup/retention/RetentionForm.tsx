@@ -33,8 +33,10 @@ interface RetentionFormProps {
 }
 
 export function RetentionForm({ form, state }: RetentionFormProps): ReactNode {
-  const { daysText, setDaysText, isDaysTextValid, previewQuery, confirmation, deactivation } =
-    useRetentionForm(form.id, state?.retentionDays);
+  const { daysText, setDaysText, isDaysTextValid, previewQuery, deactivation } = useRetentionForm(
+    form.id,
+    state?.retentionDays,
+  );
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   // A refetch must not change the count while the admin reads it.
   const [dialogPreview, setDialogPreview] = useState<RetentionPreview>();
@@ -42,13 +44,8 @@ export function RetentionForm({ form, state }: RetentionFormProps): ReactNode {
   const preview = isDaysTextValid ? previewQuery.data : undefined;
 
   function openDialog(): void {
-    confirmation.reset();
     setDialogPreview(preview);
     setIsDialogVisible(true);
-  }
-
-  function closeDialog(): void {
-    setIsDialogVisible(false);
   }
 
   return (
@@ -100,10 +97,7 @@ export function RetentionForm({ form, state }: RetentionFormProps): ReactNode {
         <ConfirmRetentionDialog
           preview={dialogPreview}
           isVisible={isDialogVisible}
-          isBusy={confirmation.isPending}
-          hasFailed={confirmation.isError}
-          onConfirm={() => confirmation.mutate(dialogPreview.policy, { onSuccess: closeDialog })}
-          onDismiss={closeDialog}
+          onDismiss={() => setIsDialogVisible(false)}
         />
       )}
     </>

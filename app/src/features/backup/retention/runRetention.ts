@@ -6,6 +6,7 @@ import {
   recordRetentionRun,
   saveRetentionPolicy,
 } from '../../../database/retentionPolicies';
+import type { AtomicTaskControl } from '../../../queries/useCancellableTask';
 import type { Clock } from '../../../services/Clock';
 import { deleteResponses } from '../../../storage/deleteResponses';
 import type { Storage } from '../../../storage/Storage';
@@ -35,8 +36,9 @@ export async function runRetention(services: Storage & { clock: Clock }): Promis
 export async function confirmRetentionPolicy(
   storage: Storage,
   policy: RetentionPolicy,
+  control?: AtomicTaskControl,
 ): Promise<void> {
-  await deleteExpiredResponses(storage, policy, policy.lastRunAt);
+  await deleteExpiredResponses(storage, policy, policy.lastRunAt, control);
   await saveRetentionPolicy(storage.database, policy);
 }
 
@@ -44,11 +46,12 @@ async function deleteExpiredResponses(
   storage: Storage,
   { formId, retentionDays }: RetentionPolicy,
   now: Timestamp,
+  control?: AtomicTaskControl,
 ): Promise<number> {
   const cutoff = getRetentionCutoff(retentionDays, now);
   const responseIds = await listExpiredResponseIds(storage.database, formId, cutoff);
   if (responseIds.length > 0) {
-    await deleteResponses(storage, responseIds);
+    await deleteResponses(storage, responseIds, control);
   }
   return responseIds.length;
 }

@@ -7,7 +7,6 @@ import { countExpiredResponses, deleteRetentionPolicy } from '../../../database/
 import type { AppServices } from '../../../services/AppServices';
 import { useServices } from '../../../services/useServices';
 import { useSnackbar } from '../../../ui';
-import { confirmRetentionPolicy } from './runRetention';
 
 const DEFAULT_RETENTION_DAYS = 90;
 
@@ -22,7 +21,6 @@ interface RetentionFormState {
   setDaysText(text: string): void;
   isDaysTextValid: boolean;
   previewQuery: UseQueryResult<RetentionPreview>;
-  confirmation: UseMutationResult<void, Error, RetentionPolicy>;
   deactivation: UseMutationResult<void, Error, void>;
 }
 
@@ -40,10 +38,6 @@ export function useRetentionForm(formId: string, storedDays?: number): Retention
       queryKey: ['retentionPreview', formId, days],
       queryFn: days === undefined ? skipToken : () => loadPreview(services, formId, days),
       placeholderData: keepPreviousData,
-    }),
-    confirmation: useMutation({
-      mutationFn: (policy) => confirmRetentionPolicy(services, policy),
-      onSuccess: () => showSnackbar('Auto-delete is on'),
     }),
     deactivation: useMutation({
       mutationFn: () => deleteRetentionPolicy(services.database, formId),

@@ -2,7 +2,7 @@ import { MILLISECONDS_PER_DAY, type Timestamp } from '@form-kiosk/domain';
 import { deleteAiDraftSessions } from '../../../database/aiDraftSessions';
 import type { Database } from '../../../database/createDatabase';
 import type { AppServices } from '../../../services/AppServices';
-import { truncateWriteAheadLog } from '../../../storage/purgeDeletedData';
+import { truncateWriteAheadLog } from '../../../storage/transientFiles';
 
 export const DRAFT_RETENTION_DAYS = 7;
 

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../database/createDatabase';
 import { logError } from '../logError';
-import { deleteAttachments } from './attachments';
 import type { Storage } from './Storage';
 import { clearTemporaryDirectory } from './temporaryFiles';
 
@@ -10,21 +9,12 @@ export async function truncateWriteAheadLog(database: Queryable): Promise<void> 
   await database.run(sql`pragma wal_checkpoint(TRUNCATE)`);
 }
 
-/**
- * Removes what a committed deletion leaves in files. A failure is only logged, because the rows
- * are already deleted and the next launch repeats each step.
- */
-export async function purgeDeletedData(storage: Storage, attachmentPaths: string[]): Promise<void> {
-  await deleteAttachments(storage.files, attachmentPaths).catch(logFailure);
-  await clearTransientFiles(storage);
-}
-
-/** Empties the temporary directory first, which frees space for the checkpoint. */
+/** Empties the files that can hold a copy of deleted text. A failed step does not skip the other. */
 export async function clearTransientFiles({ database, files }: Storage): Promise<void> {
   await clearTemporaryDirectory(files).catch(logFailure);
   await truncateWriteAheadLog(database).catch(logFailure);
 }
 
 function logFailure(error: unknown): void {
-  logError('Purging deleted data failed', error);
+  logError('Clearing transient files failed', error);
 }
