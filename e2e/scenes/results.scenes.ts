@@ -44,6 +44,17 @@ test('sample responses', async ({ page }) => {
   await captureScene(page, 'responses-delete-error');
 });
 
+test('a long deletion of responses', async ({ page }) => {
+  const responses = new ResponsesPage(page);
+  await openApp(page, { data: 'sample', sqlHang: '^delete from "response_counts"' });
+  await new FormsPage(page).openForm('Visitor sign-in', 'Responses');
+  await responses.tapControl('More actions');
+  await responses.tapControl('Delete all responses', 'menuitem');
+  await responses.tapControl('Delete responses');
+  await responses.getText('Deleting…').waitFor();
+  await captureScene(page, 'responses-delete-progress');
+});
+
 test('sample analytics', async ({ page }) => {
   const analytics = new AnalyticsPage(page);
   await openApp(page, { data: 'sample' });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CancellableTask } from '../../queries/useCancellableTask';
 import { useDebouncedValue } from '../../useDebouncedValue';
 import { TaskProgress } from '../feedback/TaskProgress';
+import { spacing } from '../theme/tokens';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 /** Most deletions end sooner, and their progress bar would only flash. */
@@ -36,10 +38,13 @@ export function DeletionDialog(props: DeletionDialogProps): ReactNode {
       onDismiss={dismissDialog}
       onAbort={task.isCancellable ? abortDeletion : undefined}
     >
-      {children}
-      {task.isRunning && hasDelayElapsed && (
-        <TaskProgress label="Deleting" fraction={task.fraction} />
+      {task.isRunning && hasDelayElapsed ? (
+        <TaskProgress label="Deleting" fraction={task.fraction} style={styles.progress} />
+      ) : (
+        children
       )}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({ progress: { marginTop: spacing.xs } });
