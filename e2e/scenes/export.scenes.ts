@@ -6,7 +6,7 @@ import { captureScene } from '../support/captureScene';
 import { test } from '../support/fixtures';
 import { openApp, setQueryParameter } from '../support/openApp';
 
-const RECORD_QUERY_PATTERN = 'json_group_object';
+const RECORD_QUERY_PATTERN = 'group_concat';
 const ANSWERED_FORM = { definition: buildDefinition(), responses: [{ values: {} }] };
 
 async function openExport(page, title) {
