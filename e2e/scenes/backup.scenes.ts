@@ -124,6 +124,28 @@ test('notices and the longest texts', async ({ page }) => {
   await captureScene(page, 'backup-restore-nothing-new');
 });
 
+test('a backup without a missing image', async ({ page }) => {
+  const settings = { logoPath: 'attachments/missing.png' };
+  await openApp(page, { forms: [{ definition: buildDefinition(), settings }] });
+  const backup = new BackupPage(page);
+  await backup.selectFormAction('Visitor sign-in', 'Back up');
+  await backup.createBackup();
+  await backup.getText('Backup created without 1 image').waitFor();
+  await captureScene(page, 'backup-missing-image');
+});
+
+test('a long deletion of all data, at its commit', async ({ page }) => {
+  await openApp(page, { data: 'sample' });
+  const settings = new BackupPage(page);
+  await settings.tapControl('Settings');
+  await settings.tapControl(/^Delete all data/);
+  await settings.enterText('Type DELETE to confirm', 'DELETE');
+  await setQueryParameter(page, 'sqlHang', '^commit');
+  await settings.tapControl('Delete everything');
+  await settings.getText('Deleting…').waitFor();
+  await captureScene(page, 'settings-delete-progress');
+});
+
 test('a fresh install', async ({ page }) => {
   await openApp(page);
   const backup = new BackupPage(page);

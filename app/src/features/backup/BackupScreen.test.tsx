@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildDefinition, TEST_TIME } from '../../../../domain/test/builders';
+import { buildDefinition, buildQuestion, TEST_TIME } from '../../../../domain/test/builders';
 import { seedForm } from '../../../dev/sampleData/seedForm';
 import { createTestServices } from '../../../test/createTestServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
@@ -117,6 +117,25 @@ test('a failed write shows an error', async () => {
   await startBackup();
 
   expect(await screen.findByText('Couldn’t create the file')).toBeOnTheScreen();
+});
+
+test('a backup that lacks a missing signature says so', async () => {
+  const services = await createTestServices();
+  await seedForm(services, {
+    definition: buildDefinition({ questions: [buildQuestion({ id: 'sign', type: 'signature' })] }),
+    responses: ['missing', 'present'].map((id) => ({
+      ...OLD_RESPONSE,
+      id,
+      values: { sign: true },
+    })),
+  });
+  await services.files.deletePath('/data/attachments/missing_sign.png');
+  await renderApp({ services });
+  await pressControl('Back up now');
+
+  await startBackup();
+
+  expect(await screen.findByText('Backup created without 1 image')).toBeOnTheScreen();
 });
 
 test('a cancelled share sheet is not recorded as a backup', async () => {

@@ -1,7 +1,7 @@
 import { XLSX_LIMITS, XlsxLimitError, type XlsxLimit } from '@form-kiosk/domain';
 import type { ReactNode } from 'react';
 import { useProAccess } from '../../entitlement/useProAccess';
-import type { CancellableTask } from '../../queries/useCancellableTask';
+import type { ShareTask } from '../../storage/useShareTask';
 import { formatCount, formatNumber, TaskActionBar } from '../../ui';
 import type { ExportOptions } from './files/exportPlan';
 
@@ -15,7 +15,7 @@ const XLSX_LIMIT_MESSAGES: Record<XlsxLimit, string> = {
 interface ExportActionBarProps {
   options: ExportOptions;
   rowCount: number;
-  task: CancellableTask<ExportOptions>;
+  task: ShareTask<ExportOptions>;
 }
 
 export function ExportActionBar({ options, rowCount, task }: ExportActionBarProps): ReactNode {
@@ -23,6 +23,7 @@ export function ExportActionBar({ options, rowCount, task }: ExportActionBarProp
   return (
     <TaskActionBar
       task={task}
+      warning={task.warning}
       action={{
         label: rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'response')}`,
         icon: 'tray-arrow-up',

@@ -64,6 +64,22 @@ test.each([
   expect(await exportFile(services)).toMatchObject({ mimeType });
 });
 
+test('a ZIP export that lacks missing photos says so', async () => {
+  const services = await createTestServices();
+  await seedForm(services, {
+    formId: 'form',
+    definition: buildDefinition({ questions: [buildQuestion({ id: 'photo', type: 'photo' })] }),
+    responses: [{ values: { photo: true } }, { values: { photo: true } }],
+  });
+  await services.files.deletePath('/data/attachments');
+  await openExport([], { services });
+  await pressControl('ZIP', 'radio');
+
+  await pressControl('Export 2 responses');
+
+  expect(await screen.findByText('Responses exported without 2 images')).toBeOnTheScreen();
+});
+
 test('"Use semicolons" changes the delimiter and the decimal separator', async () => {
   const { services } = await openExport();
 

@@ -1,10 +1,9 @@
 import type { ResponseFilter } from '@form-kiosk/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useCancellableTask, type CancellableTask } from '../../queries/useCancellableTask';
 import { useServices } from '../../services/useServices';
 import { shareTemporaryFile } from '../../storage/shareTemporaryFile';
-import { useSnackbar } from '../../ui';
+import { useShareTask, type ShareTask } from '../../storage/useShareTask';
 import { loadExportPlan, type ExportOptions, type ExportPlan } from './files/exportPlan';
 import { writeExport } from './files/writeExport';
 
@@ -13,12 +12,11 @@ interface ExportState {
   updateOptions(changes: Partial<ExportOptions>): void;
   updateFilter(changes: Partial<ResponseFilter>): void;
   planQuery: UseQueryResult<ExportPlan>;
-  task: CancellableTask<ExportOptions>;
+  task: ShareTask<ExportOptions>;
 }
 
 export function useExport(initialFilter: ResponseFilter): ExportState {
   const services = useServices();
-  const showSnackbar = useSnackbar();
   const [options, setOptions] = useState<ExportOptions>({
     filter: initialFilter,
     format: 'csv',
@@ -29,17 +27,11 @@ export function useExport(initialFilter: ResponseFilter): ExportState {
     queryFn: () => loadExportPlan(services, options),
     placeholderData: keepPreviousData,
   });
-  const task = useCancellableTask({
-    runTask: (taskOptions: ExportOptions, control) =>
-      shareTemporaryFile(services, control.signal, (directory) =>
-        writeExport(services, taskOptions, directory, control),
-      ),
-    onSuccess(outcome) {
-      if (outcome === 'shared') {
-        showSnackbar('Responses exported');
-      }
-    },
-  });
+  const task = useShareTask('Responses exported', (taskOptions: ExportOptions, control) =>
+    shareTemporaryFile(services, control.signal, (directory) =>
+      writeExport(services, taskOptions, directory, control),
+    ),
+  );
 
   function updateOptions(changes: Partial<ExportOptions>): void {
     // The screen describes the running export until it ends.

@@ -6,9 +6,18 @@ import { ActionBar } from '../layout/ActionBar';
 import { spacing } from '../theme/tokens';
 import { Notice } from './Notice';
 import { TaskProgress } from './TaskProgress';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface TaskWarning {
+  title: string;
+  message: string;
+  onDismiss(): void;
+}
 
 interface TaskActionBarProps {
   task: Omit<CancellableTask<unknown>, 'startTask'>;
+  /** Qualifies the success of the last run. */
+  warning?: TaskWarning;
   /** The button that starts the task. */
   action: ButtonProps;
   /** Such as `Exporting`. */
@@ -19,7 +28,8 @@ interface TaskActionBarProps {
 
 /** Shows `action` and the last failure, or progress and Cancel while the task runs. */
 export function TaskActionBar(props: TaskActionBarProps): ReactNode {
-  const { task, action, progressLabel, errorTitle, errorMessage } = props;
+  const { task, warning, action, progressLabel, errorTitle, errorMessage } = props;
+  useAnnouncement(warning?.title);
   if (task.isRunning) {
     return (
       <ActionBar>
@@ -30,6 +40,7 @@ export function TaskActionBar(props: TaskActionBarProps): ReactNode {
   }
   return (
     <ActionBar>
+      {warning !== undefined && <Notice tone="warning" {...warning} style={styles.notice} />}
       {task.error !== null && (
         <Notice
           tone="error"

@@ -3,8 +3,8 @@ import type { LocalDate } from '@form-kiosk/domain';
 import { recordBackup } from '../../../database/formBackups';
 import type { TaskControl } from '../../../queries/useCancellableTask';
 import type { AppServices } from '../../../services/AppServices';
-import type { SharedFile, ShareOutcome } from '../../../services/system';
 import { shareTemporaryFile } from '../../../storage/shareTemporaryFile';
+import type { ShareResult, WrittenFile } from '../../../storage/shareTemporaryFile';
 import { createStepControl } from '../../../queries/taskProgress';
 import { writeBackupDirectory, type BackupSelection } from './writeBackupDirectory';
 
@@ -29,16 +29,16 @@ export async function shareBackup(
   services: AppServices,
   request: BackupRequest,
   control: TaskControl,
-): Promise<ShareOutcome> {
+): Promise<ShareResult> {
   const startedAt = services.clock.getTime();
-  const outcome = await shareTemporaryFile(services, control.signal, (outputDirectory) =>
+  const result = await shareTemporaryFile(services, control.signal, (outputDirectory) =>
     writeArchive(services, request, outputDirectory, control),
   );
-  if (outcome === 'shared' && request.kind === 'backup') {
+  if (result.outcome === 'shared' && request.kind === 'backup') {
     const formIds = request.forms.map(({ id }) => id);
     await recordBackup(services.database, formIds, startedAt);
   }
-  return outcome;
+  return result;
 }
 
 async function writeArchive(
@@ -46,12 +46,17 @@ async function writeArchive(
   request: BackupRequest,
   outputDirectory: string,
   control: TaskControl,
-): Promise<SharedFile> {
+): Promise<WrittenFile> {
   const { files, archiver } = services;
   const directory = `${outputDirectory}/contents`;
   const archivePath = `${outputDirectory}/${request.fileName}`;
 
-  await writeBackupDirectory(services, request, directory, createStepControl(control, 0, 0.6));
+  const { missingAttachmentCount } = await writeBackupDirectory(
+    services,
+    request,
+    directory,
+    createStepControl(control, 0, 0.6),
+  );
   await archiver.createArchive({
     archivePath,
     directory,
@@ -68,5 +73,5 @@ async function writeArchive(
   if (exceedsBackupLimits(entries)) {
     throw new BackupLimitError(`Backup exceeds BACKUP_LIMITS: entryCount=${entries.length}`);
   }
-  return { path: archivePath, mimeType: 'application/zip' };
+  return { path: archivePath, mimeType: 'application/zip', missingAttachmentCount };
 }

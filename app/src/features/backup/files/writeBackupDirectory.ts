@@ -26,6 +26,7 @@ interface BackupJob extends BackupServices {
   kind: BackupManifest['kind'];
   outputDirectory: string;
   signal: AbortSignal;
+  missingAttachmentCount: number;
   addProgress(responseCount: number): void;
 }
 
@@ -35,11 +36,18 @@ export async function writeBackupDirectory(
   { kind, forms }: BackupSelection,
   outputDirectory: string,
   control: TaskControl,
-): Promise<void> {
+): Promise<{ missingAttachmentCount: number }> {
   const { database, files, clock } = services;
   const responseCount = sumBy(forms, (form) => form.responseCount);
   const addProgress = createProgressCounter(control, responseCount);
-  const job = { ...services, kind, outputDirectory, signal: control.signal, addProgress };
+  const job: BackupJob = {
+    ...services,
+    kind,
+    outputDirectory,
+    signal: control.signal,
+    missingAttachmentCount: 0,
+    addProgress,
+  };
   const manifest: BackupManifest = {
     formatVersion: BACKUP_FORMAT_VERSION,
     kind,
@@ -55,6 +63,7 @@ export async function writeBackupDirectory(
   }
   const manifestJson = JSON.stringify(manifest);
   await files.writeFile(`${outputDirectory}/${MANIFEST_FILE_NAME}`, manifestJson, 'utf8');
+  return { missingAttachmentCount: job.missingAttachmentCount };
 }
 
 async function writeFormFiles(job: BackupJob, formId: string): Promise<BackupForm> {
@@ -97,6 +106,7 @@ async function copyAttachment(job: BackupJob, attachmentPath: string): Promise<s
   job.signal.throwIfAborted();
   const sourcePath = resolveDataPath(job.files, attachmentPath);
   if (!(await job.files.hasPath(sourcePath))) {
+    job.missingAttachmentCount += 1;
     return null;
   }
   await job.files.copyFile(sourcePath, `${job.outputDirectory}/${attachmentPath}`);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { CancellableTask } from '../../../queries/useCancellableTask';
+import type { ShareTask } from '../../../storage/useShareTask';
 import { TaskActionBar } from '../../../ui';
 import { BackupLimitError, type BackupRequest } from '../files/shareBackup';
 import { SIZE_LIMIT_TEXT } from '../sizeLimitText';
 
 interface BackupActionBarProps {
-  task: CancellableTask<BackupRequest>;
+  task: ShareTask<BackupRequest>;
   label: string;
   onPress(): void;
 }
@@ -14,6 +14,7 @@ export function BackupActionBar({ task, label, onPress }: BackupActionBarProps):
   return (
     <TaskActionBar
       task={task}
+      warning={task.warning}
       progressLabel="Preparing the file"
       errorTitle="Couldn’t create the file"
       errorMessage={

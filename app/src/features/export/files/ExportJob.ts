@@ -10,4 +10,6 @@ export interface ExportJob extends TaskControl {
   plan: ExportPlan;
   /** Must not exist. */
   outputPath: string;
+  /** Called for each attachment that is omitted because its file is missing. */
+  onMissingAttachment(): void;
 }

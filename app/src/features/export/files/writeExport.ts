@@ -1,6 +1,6 @@
 import { XLSX_MIME_TYPE } from '@form-kiosk/domain';
 import type { TaskControl } from '../../../queries/useCancellableTask';
-import type { SharedFile } from '../../../services/system';
+import type { WrittenFile } from '../../../storage/shareTemporaryFile';
 import type { ExportJob, ExportServices } from './ExportJob';
 import { loadExportPlan, type ExportFormat, type ExportOptions } from './exportPlan';
 import { writeCsv } from './writeCsv';
@@ -22,10 +22,14 @@ export async function writeExport(
   options: ExportOptions,
   outputDirectory: string,
   control: TaskControl,
-): Promise<SharedFile> {
+): Promise<WrittenFile> {
   const plan = await loadExportPlan(services, options);
   const { mimeType, writeFile } = WRITERS[plan.format];
   const outputPath = `${outputDirectory}/${plan.fileName}`;
-  await writeFile({ services, plan, outputPath, ...control });
-  return { path: outputPath, mimeType };
+  let missingAttachmentCount = 0;
+  const onMissingAttachment = (): void => {
+    missingAttachmentCount += 1;
+  };
+  await writeFile({ services, plan, outputPath, onMissingAttachment, ...control });
+  return { path: outputPath, mimeType, missingAttachmentCount };
 }

@@ -47,6 +47,8 @@ async function copyAttachments(job: ExportJob): Promise<void> {
         const fileName = buildAttachmentName(job.plan.table, record, attachment);
         if (await files.hasPath(sourcePath)) {
           await files.copyFile(sourcePath, `${job.outputPath}/${fileName}`);
+        } else {
+          job.onMissingAttachment();
         }
       }
     }
