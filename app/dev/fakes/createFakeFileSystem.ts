@@ -89,6 +89,7 @@ export function createFakeFileSystem(
       );
       await Promise.all(paths.map((path) => store.delete(path)));
     },
+    deleteLibraryFiles: () => files.deletePath('/library'),
     getFreeByteCount: async () => FREE_BYTE_COUNT,
   };
   return files;

@@ -8,7 +8,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../services/Camera';
-import { moveToTemporaryDirectory } from './libraryFiles';
+import { moveToTemporaryDirectory } from './moveToTemporaryDirectory';
 
 export function CameraView({ ref, facing, style, onError }: CameraViewProps): ReactNode {
   const preferredDevice = useCameraDevice(facing);

@@ -2,6 +2,7 @@ import * as nativeFiles from '@dr.pogodin/react-native-fs';
 import { strToU8 } from 'fflate';
 import { fromByteArray } from 'react-native-quick-base64';
 import type { FileSystem } from '../services/FileSystem';
+import { deleteLibraryFiles } from './deleteLibraryFiles';
 
 /** react-native-fs would encode in JavaScript, which blocks the thread during a large export. */
 function encodeBase64(content: string | Uint8Array): string {
@@ -40,6 +41,12 @@ export const files: FileSystem = {
       await nativeFiles.unlink(path);
     }
   },
+
+  deleteLibraryFiles: () =>
+    deleteLibraryFiles(files, {
+      systemTemporaryDirectory: nativeFiles.TemporaryDirectoryPath,
+      cachesDirectory: nativeFiles.CachesDirectoryPath,
+    }),
 
   async getFreeByteCount() {
     const { freeSpace } = await nativeFiles.getFSInfo();

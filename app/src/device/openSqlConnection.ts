@@ -1,14 +1,12 @@
 import { open } from '@op-engineering/op-sqlite';
 import type { SqlConnection } from '../services/SqlConnection';
 import { files } from './files';
-import { deleteOrphanedLibraryFiles } from './libraryFiles';
 import { clearSecureStorage } from './secureStorage';
 
 const DATABASE_NAME = 'form-kiosk.db';
 
 export async function openSqlConnection(): Promise<SqlConnection> {
   await files.createDirectory(files.dataDirectory);
-  await deleteOrphanedLibraryFiles();
 
   // The iOS keychain survives an uninstall, so a new installation could inherit a session token.
   const isNewInstallation = !(await files.hasPath(`${files.dataDirectory}/${DATABASE_NAME}`));

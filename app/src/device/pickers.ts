@@ -4,7 +4,7 @@ import type { PickedFile, Pickers } from '../services/system';
 import { parseFileUrl, splitPath } from './filePaths';
 import { files } from './files';
 import { findErrorCode } from './findErrorCode';
-import { moveToTemporaryDirectory } from './libraryFiles';
+import { moveToTemporaryDirectory } from './moveToTemporaryDirectory';
 
 /** Bounds the memory that Skia needs to decode the image. */
 const MAX_IMAGE_DIMENSION_PX = 2560;
@@ -34,6 +34,8 @@ async function copyDocument(uri: string): Promise<string> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
+    // The partial copy may occupy the last free space.
+    await files.deleteLibraryFiles();
     throw new Error(`Copying the picked document failed: copyError=${copy.copyError}`);
   }
   // The library creates a directory with a unique name for each copy.

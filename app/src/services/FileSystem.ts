@@ -26,5 +26,7 @@ export interface FileSystem {
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. An absent path is not an error. */
   deletePath(path: string): Promise<void>;
+  /** Deletes what a failed photo capture, pick or PDF left outside `temporaryDirectory`. */
+  deleteLibraryFiles(): Promise<void>;
   getFreeByteCount(): Promise<number>;
 }

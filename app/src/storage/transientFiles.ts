@@ -9,9 +9,10 @@ export async function truncateWriteAheadLog(database: Queryable): Promise<void> 
   await database.run(sql`pragma wal_checkpoint(TRUNCATE)`);
 }
 
-/** Empties the files that can hold a copy of deleted text. A failed step does not skip the other. */
+/** Empties the files that can hold a copy of deleted text. A failed step skips no other. */
 export async function clearTransientFiles({ database, files }: Storage): Promise<void> {
   await clearTemporaryDirectory(files).catch(logFailure);
+  await files.deleteLibraryFiles().catch(logFailure);
   await truncateWriteAheadLog(database).catch(logFailure);
 }
 

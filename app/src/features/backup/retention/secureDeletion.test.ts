@@ -30,12 +30,13 @@ const DEFINITION = buildDefinition({
   ],
 });
 
-/** Each response, one a day, has a unique marker in its text, in its photo and in an export. */
+/** Each response, one a day, has a unique marker in its text, its photo, an export and a PDF. */
 async function createServicesWithMarkers() {
   const fileStore = new Map();
   const files = createFakeFileSystem(fileStore);
   const services = await createTestServices({ connection: createFileConnection(), files });
   const { versionId } = await seedForm(services, { formId: 'form', definition: DEFINITION });
+  await files.createDirectory('/library');
 
   for (const index of range(RESPONSE_COUNT)) {
     const marker = `marker${index}x`;
@@ -49,6 +50,7 @@ async function createServicesWithMarkers() {
     });
     await files.writeFile(`/data/${photo.attachmentPath}`, marker, 'utf8');
     await files.appendFile('/temporary/export.csv', marker);
+    await files.appendFile('/library/response.pdf', marker);
     await savePendingResponse(services.database, pendingResponse);
     // Like a restore, and unlike `submitResponse`, this leaves the text in the write-ahead log.
     const { questions } = DEFINITION;

@@ -1,4 +1,4 @@
-import { moveFile, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import { splitPath } from './filePaths';
 import { files } from './files';
 
@@ -14,15 +14,4 @@ export async function moveToTemporaryDirectory(
   await files.createDirectory(files.temporaryDirectory);
   await moveFile(sourcePath, targetPath);
   return targetPath;
-}
-
-/** Deletes the output that a library left in the system's temporary directory after a failure. */
-export async function deleteOrphanedLibraryFiles(): Promise<void> {
-  const entries = await files.listDirectory(TemporaryDirectoryPath);
-  // The system may purge the same files concurrently, which must not prevent the launch.
-  await Promise.allSettled(
-    entries
-      .filter((entry) => !entry.isDirectory)
-      .map((entry) => files.deletePath(`${TemporaryDirectoryPath}/${entry.name}`)),
-  );
 }
