@@ -124,7 +124,7 @@ test('notices and the longest texts', async ({ page }) => {
   await captureScene(page, 'backup-restore-nothing-new');
 });
 
-test('a backup without a missing image', async ({ page }) => {
+test('a backup that reports a missing image', async ({ page }) => {
   const settings = { logoPath: 'attachments/missing.png' };
   await openApp(page, { forms: [{ definition: buildDefinition(), settings }] });
   const backup = new BackupPage(page);

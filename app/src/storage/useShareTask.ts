@@ -33,7 +33,7 @@ export function useShareTask<TInput>(
   });
   const warning = {
     title: `${successMessage} without ${formatCount(missingCount, 'image')}`,
-    message: `${missingCount === 1 ? 'It is' : 'They are'} no longer on this device. Everything else is in the file.`,
+    message: `${missingCount === 1 ? 'The image is' : 'The images are'} no longer on this device. Everything else is in the file.`,
     onDismiss: () => setMissingCount(0),
   };
   return { ...task, warning: missingCount > 0 ? warning : undefined };

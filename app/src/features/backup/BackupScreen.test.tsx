@@ -119,7 +119,7 @@ test('a failed write shows an error', async () => {
   expect(await screen.findByText('Couldn’t create the file')).toBeOnTheScreen();
 });
 
-test('a backup that lacks a missing signature says so', async () => {
+test('a backup reports a missing signature file', async () => {
   const services = await createTestServices();
   await seedForm(services, {
     definition: buildDefinition({ questions: [buildQuestion({ id: 'sign', type: 'signature' })] }),

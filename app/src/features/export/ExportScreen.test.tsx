@@ -64,7 +64,7 @@ test.each([
   expect(await exportFile(services)).toMatchObject({ mimeType });
 });
 
-test('a ZIP export that lacks missing photos says so', async () => {
+test('a ZIP export reports missing photo files', async () => {
   const services = await createTestServices();
   await seedForm(services, {
     formId: 'form',

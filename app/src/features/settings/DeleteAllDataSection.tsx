@@ -23,8 +23,8 @@ export function DeleteAllDataSection(): ReactNode {
   const forms = useFormSummaries().data;
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
-  const deletion = useCancellableTask<void, void>({
-    runTask: (_input, control) => deleteAllData(services, control),
+  const deletion = useCancellableTask({
+    runTask: (_input: undefined, control) => deleteAllData(services, control),
     onSuccess() {
       setIsDialogVisible(false);
       showSnackbar('All data deleted');
@@ -55,7 +55,7 @@ export function DeleteAllDataSection(): ReactNode {
         isConfirmDisabled={confirmationText.trim() !== CONFIRMATION_WORD}
         task={deletion}
         errorMessage="Couldn’t delete everything. Try again."
-        onConfirm={() => deletion.startTask()}
+        onConfirm={() => deletion.startTask(undefined)}
         onDismiss={() => setIsDialogVisible(false)}
       >
         <TextField

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Dialog } from './Dialog';
+import { Dialog, type DialogProps } from './Dialog';
 import type { DismissibleProps } from './Overlay';
 
 export interface ConfirmDialogProps extends DismissibleProps, PropsWithChildren {
@@ -9,24 +9,18 @@ export interface ConfirmDialogProps extends DismissibleProps, PropsWithChildren 
   onConfirm(): void;
   isDestructive?: boolean;
   isBusy?: boolean;
-  /** Called by Cancel while `isBusy`. Without it, Cancel is disabled then. */
-  onAbort?(): void;
   isConfirmDisabled?: boolean;
   error?: string;
 }
 
 /** A dialog with Cancel and one action. It cannot be dismissed while the action runs. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
-  const {
-    confirmLabel,
-    onConfirm,
-    isDestructive,
-    isBusy,
-    isConfirmDisabled,
-    onAbort,
-    ...dialogProps
-  } = props;
-  const onCancel = isBusy ? onAbort : props.onDismiss;
+  return <Dialog {...buildConfirmationProps(props)} />;
+}
+
+export function buildConfirmationProps(props: ConfirmDialogProps): DialogProps {
+  const { confirmLabel, onConfirm, isDestructive, isBusy, isConfirmDisabled, ...dialogProps } =
+    props;
 
   function dismissUnlessBusy(): void {
     if (!isBusy) {
@@ -34,20 +28,18 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
     }
   }
 
-  return (
-    <Dialog
-      {...dialogProps}
-      onDismiss={dismissUnlessBusy}
-      actions={[
-        { label: 'Cancel', isDisabled: onCancel === undefined, onPress: () => onCancel?.() },
-        {
-          label: confirmLabel,
-          variant: isDestructive ? 'destructive' : 'filled',
-          isBusy,
-          isDisabled: isConfirmDisabled,
-          onPress: onConfirm,
-        },
-      ]}
-    />
-  );
+  return {
+    ...dialogProps,
+    onDismiss: dismissUnlessBusy,
+    actions: [
+      { label: 'Cancel', isDisabled: isBusy, onPress: props.onDismiss },
+      {
+        label: confirmLabel,
+        variant: isDestructive ? 'destructive' : 'filled',
+        isBusy,
+        isDisabled: isConfirmDisabled,
+        onPress: onConfirm,
+      },
+    ],
+  };
 }

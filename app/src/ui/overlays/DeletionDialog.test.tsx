@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDefinition } from '../../../../domain/test/builders';
 import { seedForm } from '../../../dev/sampleData/seedForm';
 import { createTestServices } from '../../../test/createTestServices';
@@ -83,6 +83,15 @@ test('Cancel during the first retention run leaves retention off', async () => {
   await screen.findByRole('button', { name: 'Delete 1 response', disabled: false });
 
   expect(await listRetentionPolicies(services.database)).toEqual([]);
+});
+
+test('Android Back cancels a deletion', async () => {
+  const { services, resumeDeletion } = await startSuspendedDeletion(deleteForm);
+
+  await fireEvent(screen.getByLabelText('Deleting…'), 'requestClose');
+  await resumeDeletion();
+
+  expect(await listStoredResponses(services)).toHaveLength(1);
 });
 
 test('Cancel is disabled once the commit has started', async () => {

@@ -1,50 +1,60 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { CancellableTask } from '../../queries/useCancellableTask';
 import { useDebouncedValue } from '../../useDebouncedValue';
-import { TaskProgress } from '../feedback/TaskProgress';
-import { spacing } from '../theme/tokens';
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import { ProgressBar } from '../feedback/ProgressBar';
+import { useAnnouncement } from '../feedback/useAnnouncement';
+import { buildConfirmationProps, type ConfirmDialogProps } from './ConfirmDialog';
+import { Dialog } from './Dialog';
 
 /** Most deletions end sooner, and their progress bar would only flash. */
 const PROGRESS_DELAY_MILLISECONDS = 400;
 
-interface DeletionDialogProps extends Omit<ConfirmDialogProps, 'isBusy' | 'error' | 'onAbort'> {
+interface DeletionDialogProps extends Omit<ConfirmDialogProps, 'isBusy' | 'error'> {
   task: Omit<CancellableTask<unknown>, 'startTask'>;
   errorMessage: string;
 }
 
-/** Confirms a deletion and shows its progress. Cancel stops it until it commits. */
-export function DeletionDialog(props: DeletionDialogProps): ReactNode {
-  const { task, errorMessage, children, ...dialogProps } = props;
+/** Confirms a deletion, then shows its progress. Both states share one mounted `Dialog`. */
+export function DeletionDialog({ task, errorMessage, ...props }: DeletionDialogProps): ReactNode {
   const hasDelayElapsed = useDebouncedValue(task.isRunning, PROGRESS_DELAY_MILLISECONDS);
+  const isProgressVisible = props.isVisible && task.isRunning && hasDelayElapsed;
+  useAnnouncement(isProgressVisible ? 'Deleting' : undefined);
 
-  function dismissDialog(): void {
+  function dismissConfirmation(): void {
     task.clearError();
     props.onDismiss();
   }
 
-  function abortDeletion(): void {
-    task.cancelTask();
-    props.onDismiss();
+  function cancelDeletion(): void {
+    if (task.isCancellable) {
+      task.cancelTask();
+      props.onDismiss();
+    }
   }
 
-  return (
-    <ConfirmDialog
-      isDestructive
-      {...dialogProps}
-      isBusy={task.isRunning}
-      error={task.error === null ? undefined : errorMessage}
-      onDismiss={dismissDialog}
-      onAbort={task.isCancellable ? abortDeletion : undefined}
-    >
-      {task.isRunning && hasDelayElapsed ? (
-        <TaskProgress label="Deleting" fraction={task.fraction} style={styles.progress} />
-      ) : (
-        children
-      )}
-    </ConfirmDialog>
-  );
+  if (isProgressVisible) {
+    return (
+      <Dialog
+        isVisible
+        title="Deleting…"
+        message={
+          task.isCancellable
+            ? 'If you cancel now, nothing is removed.'
+            : 'Finishing up. Keep the app open.'
+        }
+        actions={[{ label: 'Cancel', isDisabled: !task.isCancellable, onPress: cancelDeletion }]}
+        onDismiss={cancelDeletion}
+      >
+        <ProgressBar label="Deleting" fraction={task.fraction} />
+      </Dialog>
+    );
+  }
+  const confirmationProps = buildConfirmationProps({
+    isDestructive: true,
+    ...props,
+    isBusy: task.isRunning,
+    error: task.error === null ? undefined : errorMessage,
+    onDismiss: dismissConfirmation,
+  });
+  return <Dialog {...confirmationProps} />;
 }
-
-const styles = StyleSheet.create({ progress: { marginTop: spacing.xs } });

@@ -12,7 +12,7 @@ import { Overlay, type DismissibleProps } from './Overlay';
 const MAX_WIDTH = 440;
 const MAX_INLINE_ACTION_COUNT = 2;
 
-interface DialogProps extends DismissibleProps, PropsWithChildren {
+export interface DialogProps extends DismissibleProps, PropsWithChildren {
   title: string;
   message?: string;
   /** Reports a failed action above the buttons. */
