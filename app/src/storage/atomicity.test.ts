@@ -9,6 +9,7 @@ import { createTestServices } from '../../test/createTestServices';
 import { dumpDatabase } from '../../test/dumpDatabase';
 import { publishForm } from '../database/formVersions';
 import { savePendingResponse } from '../database/pendingResponses';
+import { deleteAllData } from './deleteAllData';
 import { deleteForm } from './deleteForm';
 import { deleteResponses } from './deleteResponses';
 import { submitResponse } from './finishResponse';
@@ -24,6 +25,7 @@ const OPERATIONS = {
     }),
   deleteResponses: ({ services }) => deleteResponses(services, ['stored']),
   deleteForm: ({ services, formId }) => deleteForm(services, formId),
+  deleteAllData: ({ services }) => deleteAllData(services),
 };
 
 async function createFixture() {

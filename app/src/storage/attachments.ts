@@ -1,4 +1,5 @@
 import { listAttachmentPaths } from '../database/attachmentPaths';
+import { logError } from '../logError';
 import type { FileSystem } from '../services/FileSystem';
 import type { Storage } from './Storage';
 
@@ -28,12 +29,17 @@ export async function readAttachmentDataUri(
   return `data:${mimeType};base64,${base64}`;
 }
 
+/** A failure is only logged: the file is an orphan, which the next launch deletes. */
 export async function deleteAttachments(
   files: FileSystem,
   attachmentPaths: string[],
+  addProgress?: (fileCount: number) => void,
 ): Promise<void> {
   for (const attachmentPath of attachmentPaths) {
-    await files.deletePath(resolveDataPath(files, attachmentPath));
+    await files
+      .deletePath(resolveDataPath(files, attachmentPath))
+      .catch((error: unknown) => logError('Deleting an attachment failed', error));
+    addProgress?.(1);
   }
 }
 

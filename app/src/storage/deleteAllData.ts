@@ -3,8 +3,8 @@ import type { Queryable } from '../database/createDatabase';
 import { deleteAllRows } from '../database/deleteAllRows';
 import type { AtomicTaskControl, TaskControl } from '../queries/useCancellableTask';
 import { deleteOrphanedAttachments } from './attachments';
-import { deleteResponsesInPages } from './deleteResponsesInPages';
 import { runDeletion } from './runDeletion';
+import { startFormCascade } from './startFormCascade';
 import type { Storage } from './Storage';
 
 /** Deletes every form, response, AI prompt, attachment and export. Settings and sign-in remain. */
@@ -15,7 +15,7 @@ export async function deleteAllData(storage: Storage, control?: AtomicTaskContro
 
 async function deleteRows(transaction: Queryable, control: TaskControl): Promise<string[]> {
   const attachmentPaths = await listAttachmentPaths(transaction);
-  await deleteResponsesInPages(transaction, control);
+  await startFormCascade(transaction, control);
   await deleteAllRows(transaction);
   return attachmentPaths;
 }

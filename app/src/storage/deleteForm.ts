@@ -3,8 +3,8 @@ import { listAttachmentPaths } from '../database/attachmentPaths';
 import type { Queryable } from '../database/createDatabase';
 import { forms, responses, unsavedEdits } from '../database/schema';
 import type { AtomicTaskControl, TaskControl } from '../queries/useCancellableTask';
-import { deleteResponsesInPages } from './deleteResponsesInPages';
 import { runDeletion } from './runDeletion';
+import { startFormCascade } from './startFormCascade';
 import type { Storage } from './Storage';
 
 /** Deletes the form with its versions, settings, responses, pending responses and files. */
@@ -26,7 +26,7 @@ async function deleteRows(
   control: TaskControl,
 ): Promise<string[]> {
   const attachmentPaths = await listAttachmentPaths(transaction, formId);
-  await deleteResponsesInPages(transaction, control, eq(responses.formId, formId));
+  await startFormCascade(transaction, control, eq(responses.formId, formId));
   await transaction.delete(unsavedEdits).where(eq(unsavedEdits.formId, formId));
   await transaction.delete(forms).where(eq(forms.id, formId));
   return attachmentPaths;

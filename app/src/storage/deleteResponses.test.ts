@@ -54,3 +54,12 @@ test('deleting every response shrinks the database file to its size without them
 
   expect(readDatabaseFiles(services.connection).database.length).toBe(expectedByteCount);
 });
+
+test('a failed deletion leaves an empty write-ahead log', async () => {
+  const services = await createServices(RESPONSE_IDS);
+  services.connection.shouldFail = (statement) => statement === 'commit';
+
+  await expect(deleteResponses(services, RESPONSE_IDS)).rejects.toThrow('SQLITE_FULL');
+
+  expect(readDatabaseFiles(services.connection).writeAheadLog.length).toBe(0);
+});

@@ -15,12 +15,13 @@ export function deleteResponses(
 ): Promise<void> {
   return runDeletion(
     storage,
-    (transaction, rowsControl) => deleteRows(transaction, responseIds, rowsControl),
+    (transaction, rowsControl) => deleteResponseRows(transaction, responseIds, rowsControl),
     control,
   );
 }
 
-async function deleteRows(
+/** Runs inside `runDeletion`. Returns the attachment paths of the deleted answers. */
+export async function deleteResponseRows(
   transaction: Queryable,
   responseIds: string[],
   control: TaskControl,

@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
-import type { Queryable } from '../database/createDatabase';
+import type { Database, Queryable } from '../database/createDatabase';
 import { logError } from '../logError';
 import { createProgressCounter, createStepControl } from '../queries/taskProgress';
 import type { AtomicTaskControl, TaskControl } from '../queries/useCancellableTask';
-import { resolveDataPath } from './attachments';
+import { deleteAttachments } from './attachments';
 import type { Storage } from './Storage';
-import { clearTransientFiles } from './transientFiles';
+import { clearTransientFiles, truncateWriteAheadLog } from './transientFiles';
 
 /** The share of the progress that precedes the commit. */
 const ROWS_FRACTION = 0.8;
@@ -23,31 +23,31 @@ export async function runDeletion(
   deleteRows: DeleteRows,
   control: AtomicTaskControl = createUnattendedControl(),
 ): Promise<void> {
-  const attachmentPaths = await storage.database.runTransaction(async (transaction) => {
-    const paths = await deleteRows(transaction, createStepControl(control, 0, ROWS_FRACTION));
-    control.signal.throwIfAborted();
-    control.disableCancellation();
-    return paths;
-  });
+  const attachmentPaths = await commitDeletion(storage.database, deleteRows, control);
   await clearTransientFiles(storage);
-  await deleteAttachmentFiles(
-    storage,
-    attachmentPaths,
-    createStepControl(control, ROWS_FRACTION, 1),
-  );
+  const filesControl = createStepControl(control, ROWS_FRACTION, 1);
+  const addProgress = createProgressCounter(filesControl, attachmentPaths.length);
+  await deleteAttachments(storage.files, attachmentPaths, addProgress);
 }
 
-async function deleteAttachmentFiles(
-  { files }: Storage,
-  attachmentPaths: string[],
-  control: TaskControl,
-): Promise<void> {
-  const addProgress = createProgressCounter(control, attachmentPaths.length);
-  for (const attachmentPath of attachmentPaths) {
-    await files
-      .deletePath(resolveDataPath(files, attachmentPath))
-      .catch((error: unknown) => logError('Deleting an attachment failed', error));
-    addProgress(1);
+async function commitDeletion(
+  database: Database,
+  deleteRows: DeleteRows,
+  control: AtomicTaskControl,
+): Promise<string[]> {
+  try {
+    return await database.runTransaction(async (transaction) => {
+      const paths = await deleteRows(transaction, createStepControl(control, 0, ROWS_FRACTION));
+      control.signal.throwIfAborted();
+      control.disableCancellation();
+      return paths;
+    });
+  } catch (error) {
+    // A rollback does not shrink the log, which may have grown to fill the device.
+    await truncateWriteAheadLog(database).catch((checkpointError: unknown) =>
+      logError('Checkpoint after rollback failed', checkpointError),
+    );
+    throw error;
   }
 }
 

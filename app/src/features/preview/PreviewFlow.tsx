@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { FormFlow, RendererProvider, useAnswerSession, type Viewport } from '../../formRenderer';
-import { logError } from '../../logError';
 import { useServices } from '../../services/useServices';
 import { deleteAttachments } from '../../storage/attachments';
 import { KIOSK_THEMES } from '../../ui';
@@ -27,11 +26,7 @@ export function PreviewFlow({ definition, settings, onRestart }: PreviewFlowProp
   const insets = useMemo(() => ({ ...windowInsets, top: 0 }), [windowInsets]);
 
   const deletePhoto = useCallback(
-    (attachmentPath: string) => {
-      deleteAttachments(files, [attachmentPath]).catch((error: unknown) =>
-        logError('Deleting a preview photo failed', error),
-      );
-    },
+    (attachmentPath: string) => void deleteAttachments(files, [attachmentPath]),
     [files],
   );
   useEffect(

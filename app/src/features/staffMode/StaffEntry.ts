@@ -63,9 +63,7 @@ export class StaffEntry {
   async deletePhoto(attachmentPath: string): Promise<void> {
     await this.saveChanges();
     if (!this.state.hasSaveFailed && !this.session.hasPhoto(attachmentPath)) {
-      await deleteAttachments(this.services.files, [attachmentPath]).catch((error: unknown) =>
-        logError('Deleting a replaced photo failed', error),
-      );
+      await deleteAttachments(this.services.files, [attachmentPath]);
     }
   }
 

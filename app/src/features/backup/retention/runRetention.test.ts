@@ -1,9 +1,10 @@
 import { MILLISECONDS_PER_DAY } from '@form-kiosk/domain';
 import { buildDefinition, TEST_TIME } from '../../../../../domain/test/builders';
 import { seedForm } from '../../../../dev/sampleData/seedForm';
+import { createTaskControl } from '../../../../test/createTaskControl';
 import { createTestServices } from '../../../../test/createTestServices';
 import { listStoredResponses } from '../../../../test/listStoredResponses';
-import { saveRetentionPolicy } from '../../../database/retentionPolicies';
+import { listRetentionPolicies, saveRetentionPolicy } from '../../../database/retentionPolicies';
 import { confirmRetentionPolicy, runRetention } from './runRetention';
 
 const POLICY = { formId: 'form', retentionDays: 30, lastRunAt: TEST_TIME };
@@ -74,4 +75,25 @@ test('a confirmation deletes only what had expired when it was counted', async (
   await confirmRetentionPolicy(services, POLICY);
 
   expect(await listNames(services)).toEqual(['Newer']);
+});
+
+test('a confirmation that cannot store the policy deletes nothing', async () => {
+  const services = await createServices();
+  services.connection.shouldFail = (statement) => statement.includes('retention_policies');
+
+  await expect(confirmRetentionPolicy(services, POLICY)).rejects.toThrow();
+
+  expect(await listNames(services)).toEqual(['Older', 'Newer']);
+});
+
+test('a cancelled confirmation stores no policy, even if no response has expired', async () => {
+  const services = await createServices();
+  const policy = { ...POLICY, retentionDays: 90 };
+  const control = createTaskControl({ signal: AbortSignal.abort() });
+
+  await expect(confirmRetentionPolicy(services, policy, control)).rejects.toMatchObject({
+    name: 'AbortError',
+  });
+
+  expect(await listRetentionPolicies(services.database)).toEqual([]);
 });

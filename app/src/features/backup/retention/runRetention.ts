@@ -1,14 +1,16 @@
 import { getRetentionCutoff, isRetentionPaused } from '@form-kiosk/domain';
 import type { RetentionPolicy, Timestamp } from '@form-kiosk/domain';
+import type { Queryable } from '../../../database/createDatabase';
 import {
   listExpiredResponseIds,
   listRetentionPolicies,
   recordRetentionRun,
   saveRetentionPolicy,
 } from '../../../database/retentionPolicies';
-import type { AtomicTaskControl } from '../../../queries/useCancellableTask';
+import type { AtomicTaskControl, TaskControl } from '../../../queries/useCancellableTask';
 import type { Clock } from '../../../services/Clock';
-import { deleteResponses } from '../../../storage/deleteResponses';
+import { deleteResponseRows, deleteResponses } from '../../../storage/deleteResponses';
+import { runDeletion } from '../../../storage/runDeletion';
 import type { Storage } from '../../../storage/Storage';
 
 interface RetentionResult {
@@ -32,26 +34,35 @@ export async function runRetention(services: Storage & { clock: Clock }): Promis
   return result;
 }
 
-/** `policy.lastRunAt` is the time of the count that the admin confirmed, so no more are deleted. */
-export async function confirmRetentionPolicy(
+/**
+ * Stores `policy` and applies it, in one transaction. `policy.lastRunAt` is the time of the count
+ * that the admin confirmed, so no more are deleted.
+ */
+export function confirmRetentionPolicy(
   storage: Storage,
   policy: RetentionPolicy,
   control?: AtomicTaskControl,
 ): Promise<void> {
-  await deleteExpiredResponses(storage, policy, policy.lastRunAt, control);
-  await saveRetentionPolicy(storage.database, policy);
+  const cutoff = getRetentionCutoff(policy.retentionDays, policy.lastRunAt);
+
+  async function applyPolicy(transaction: Queryable, rowsControl: TaskControl): Promise<string[]> {
+    await saveRetentionPolicy(transaction, policy);
+    const responseIds = await listExpiredResponseIds(transaction, policy.formId, cutoff);
+    return deleteResponseRows(transaction, responseIds, rowsControl);
+  }
+
+  return runDeletion(storage, applyPolicy, control);
 }
 
 async function deleteExpiredResponses(
   storage: Storage,
   { formId, retentionDays }: RetentionPolicy,
   now: Timestamp,
-  control?: AtomicTaskControl,
 ): Promise<number> {
   const cutoff = getRetentionCutoff(retentionDays, now);
   const responseIds = await listExpiredResponseIds(storage.database, formId, cutoff);
   if (responseIds.length > 0) {
-    await deleteResponses(storage, responseIds, control);
+    await deleteResponses(storage, responseIds);
   }
   return responseIds.length;
 }

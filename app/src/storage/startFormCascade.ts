@@ -8,7 +8,7 @@ import type { TaskControl } from '../queries/useCancellableTask';
  * Does the bulk of a form's cascade, which as one statement has no progress or cancellation.
  * It leaves the counters unchanged, so `transaction` must go on to delete the responses' forms.
  */
-export async function deleteResponsesInPages(
+export async function startFormCascade(
   transaction: Queryable,
   control: TaskControl,
   condition?: SQL,
