@@ -25,7 +25,7 @@ export function DeleteFormDialog({ form, onDismiss }: DeleteFormDialogProps): Re
       message={`The form and its ${responses} will be deleted from this device. You can’t undo this.`}
       confirmLabel="Delete form"
       task={deletion}
-      errorMessage="Couldn’t delete the form. Nothing was removed."
+      errorMessage="Couldn’t delete the form. Nothing was removed. If storage is full, delete some responses first."
       onConfirm={() => form && deletion.startTask(form.id)}
       onDismiss={onDismiss}
     />

@@ -54,7 +54,7 @@ export function DeleteAllDataSection(): ReactNode {
         confirmLabel="Delete everything"
         isConfirmDisabled={confirmationText.trim() !== CONFIRMATION_WORD}
         task={deletion}
-        errorMessage="Couldn’t delete everything. Try again."
+        errorMessage="Couldn’t delete everything. If storage is full, delete some responses first."
         onConfirm={() => deletion.startTask(undefined)}
         onDismiss={() => setIsDialogVisible(false)}
       >
