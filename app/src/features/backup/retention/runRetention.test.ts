@@ -97,3 +97,12 @@ test('a cancelled confirmation stores no policy, even if no response has expired
 
   expect(await listRetentionPolicies(services.database)).toEqual([]);
 });
+
+test('a confirmation that deletes nothing keeps a shared file', async () => {
+  const services = await createServices();
+  await services.files.writeFile('/temporary/backup.zip', 'backup', 'utf8');
+
+  await confirmRetentionPolicy(services, { ...POLICY, retentionDays: 90 });
+
+  expect(await services.files.hasPath('/temporary/backup.zip')).toBe(true);
+});

@@ -38,20 +38,27 @@ export async function runRetention(services: Storage & { clock: Clock }): Promis
  * Stores `policy` and applies it, in one transaction. `policy.lastRunAt` is the time of the count
  * that the admin confirmed, so no more are deleted.
  */
-export function confirmRetentionPolicy(
+export async function confirmRetentionPolicy(
   storage: Storage,
   policy: RetentionPolicy,
   control?: AtomicTaskControl,
 ): Promise<void> {
   const cutoff = getRetentionCutoff(policy.retentionDays, policy.lastRunAt);
+  const responseIds = await listExpiredResponseIds(storage.database, policy.formId, cutoff);
+  if (responseIds.length === 0) {
+    // `runDeletion` would delete shared files, which an Android app may still be reading.
+    control?.signal.throwIfAborted();
+    control?.disableCancellation();
+    await saveRetentionPolicy(storage.database, policy);
+    return;
+  }
 
   async function applyPolicy(transaction: Queryable, rowsControl: TaskControl): Promise<string[]> {
     await saveRetentionPolicy(transaction, policy);
-    const responseIds = await listExpiredResponseIds(transaction, policy.formId, cutoff);
     return deleteResponseRows(transaction, responseIds, rowsControl);
   }
 
-  return runDeletion(storage, applyPolicy, control);
+  await runDeletion(storage, applyPolicy, control);
 }
 
 async function deleteExpiredResponses(
