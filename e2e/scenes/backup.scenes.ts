@@ -134,12 +134,18 @@ test('a backup that reports a missing image', async ({ page }) => {
   await captureScene(page, 'backup-missing-image');
 });
 
-test('a long deletion of all data, at its commit', async ({ page }) => {
+test('a failed deletion of all data, then a long deletion at its commit', async ({ page }) => {
   await openApp(page, { data: 'sample' });
   const settings = new BackupPage(page);
   await settings.tapControl('Settings');
   await settings.tapControl(/^Delete all data/);
   await settings.enterText('Type DELETE to confirm', 'DELETE');
+  await setQueryParameter(page, 'sqlError', '^commit');
+  await settings.tapControl('Delete everything');
+  await settings.getText(/^Couldn’t delete everything/).waitFor();
+  await captureScene(page, 'settings-delete-error');
+
+  await setQueryParameter(page, 'sqlError', '');
   await setQueryParameter(page, 'sqlHang', '^commit');
   await settings.tapControl('Delete everything');
   await settings.getText('Deleting…').waitFor();

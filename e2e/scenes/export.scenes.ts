@@ -15,6 +15,19 @@ async function openExport(page, title) {
   return new ExportPage(page);
 }
 
+/** The preview stores its files in one IndexedDB database. */
+function deletePreviewFile(page, filePath) {
+  return page.evaluate(async (path) => {
+    const waitForResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const [{ name }] = await indexedDB.databases();
+    const database = await waitForResult(indexedDB.open(name));
+    await waitForResult(
+      database.transaction('files', 'readwrite').objectStore('files').delete(path),
+    );
+  }, filePath);
+}
+
 function captureFileCard(page, sceneName) {
   const note = page.getByText('The file may hold personal details');
   return captureScene(page, sceneName, {
@@ -68,6 +81,19 @@ test('export with the longest texts, without matches, and with a failing query',
   await setQueryParameter(page, 'sqlError', RECORD_QUERY_PATTERN);
   await exportPage.tapControl('Clear filters');
   await captureScene(page, 'export-error');
+});
+
+test('a ZIP export that reports a missing image', async ({ page }) => {
+  const definition = buildDefinition({
+    questions: [buildQuestion({ id: 'photo', type: 'photo' })],
+  });
+  const responses = [{ id: 'response', values: { photo: true } }];
+  await openApp(page, { forms: [{ definition, responses }] });
+  await deletePreviewFile(page, '/data/attachments/response_photo.png');
+  const exportPage = await openExport(page, 'Visitor sign-in');
+  await exportPage.downloadExport('ZIP');
+  await exportPage.getText('Responses exported without 1 image').waitFor();
+  await captureScene(page, 'export-missing-image');
 });
 
 test('export while loading', async ({ page }) => {
